@@ -1,0 +1,120 @@
+/** What the app can ask the face to show. Every expression carries at least one of these tags. */
+
+export const MOODS = [
+  'sleepy',
+  'cheerful',
+  'bored',
+  'curious',
+  'tired',
+  'excited',
+  'low-battery',
+] as const;
+
+/** The tone of a spoken sentence, in conversation or in a story. */
+export const FEELINGS = [
+  'talking',
+  'happy',
+  'laughing',
+  'proud',
+  'loving',
+  'shy',
+  'cheeky',
+  'curious',
+  'surprised',
+  'amazed',
+  'sorry',
+  'sad',
+  'worried',
+  'scared',
+  'grumpy',
+  'confused',
+  'determined',
+  'calm',
+  'drowsy',
+  'whispering',
+] as const;
+
+export const EVERYDAY_SOUNDS = [
+  'doorbell',
+  'knock',
+  'sneeze',
+  'cough',
+  'dog',
+  'cat',
+  'laughter',
+  'clapping',
+  'baby',
+  'snoring',
+] as const;
+
+export const ANIMALS = [
+  'camel',
+  'cat',
+  'cow',
+  'cricket',
+  'dog',
+  'duck',
+  'elephant',
+  'goat',
+  'goose',
+  'hen',
+  'horse',
+  'lion',
+  'owl',
+  'pig',
+  'rooster',
+  'sea-lion',
+  'sheep',
+  'wolf',
+] as const;
+
+export const EXPRESSION_TAGS = [
+  ...FEELINGS,
+  ...MOODS.map((mood) => `rest:${mood}` as const),
+  ...MOODS.map((mood) => `idle:${mood}` as const),
+  ...EVERYDAY_SOUNDS.map((sound) => `sound:${sound}` as const),
+  ...ANIMALS.map((animal) => `animal:${animal}` as const),
+  'listening',
+  'thinking',
+  'greeting',
+  'goodbye',
+  'remembering',
+  'knowing',
+  'calling',
+  'posing',
+  'celebrating',
+  'growing',
+  'touch:tap',
+  'touch:stroke',
+  'touch:tickle',
+  'touch:cuddle',
+  'motion:pickup',
+  'motion:shake',
+  'weather:clear',
+  'weather:cloudy',
+  'weather:rain',
+  'weather:snow',
+  'weather:storm',
+  'weather:fog',
+  'weather:wind',
+  'weather:hot',
+  'weather:cold',
+  'alarm:set',
+  'alarm:ringing',
+  'alarm:snoozed',
+  'trivia:asking',
+  'trivia:right',
+  'trivia:wrong',
+  'game:ready',
+  'game:playing',
+  'game:scored',
+  'game:hit',
+  'game:over',
+  'game:best',
+] as const;
+
+export type Mood = (typeof MOODS)[number];
+export type Feeling = (typeof FEELINGS)[number];
+export type EverydaySound = (typeof EVERYDAY_SOUNDS)[number];
+export type Animal = (typeof ANIMALS)[number];
+export type ExpressionTag = (typeof EXPRESSION_TAGS)[number];

@@ -1,0 +1,30 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export function wait(ms: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, ms));
+}
+
+export class TimeoutError extends Error {}
+
+/** Rejects with a TimeoutError if the work takes longer; its late result is dropped. */
+export function within<T>(ms: number, work: Promise<T>): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const deadline = setTimeout(() => reject(new TimeoutError()), ms);
+    work.then(resolve, reject).finally(() => clearTimeout(deadline));
+  });
+}
+
+/** One pending callback at a time: starting it again replaces the last. */
+export function createTimer() {
+  let handle: ReturnType<typeof setTimeout> | undefined;
+  return {
+    start(ms: number, callback: () => void) {
+      clearTimeout(handle);
+      handle = setTimeout(callback, ms);
+    },
+    cancel: () => clearTimeout(handle),
+  };
+}
