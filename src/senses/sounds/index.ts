@@ -1,0 +1,58 @@
+import type { EverydaySound } from '@/character/tags';
+import { quietly, type Stop } from '@/lib/async';
+import type { SamplesListener, SoundClassifier, SoundModel } from '@/services/soundClassifier';
+
+import { soundIn } from './classes';
+import { createResampler } from './resample';
+import { createWindowCutter, SAMPLE_RATE } from './windows';
+
+interface Hearing {
+  classifier: SoundClassifier;
+  modelUri: string;
+  /** Whatever arrives while this holds is dropped, and never judged later. */
+  isDeaf: () => boolean;
+  /** A sound that goes on is reported again and again, a few times a second. */
+  onSound: (sound: EverydaySound) => void;
+}
+
+/** Listens until stopped. If the model or the microphone fails, it simply hears nothing. */
+export function listenForSounds({ classifier, modelUri, isDeaf, onSound }: Hearing): Stop {
+  let isStopped = false;
+  let isJudging = false;
+  let closeMicrophone: Stop | undefined;
+
+  async function judge(model: SoundModel, window: Float32Array<ArrayBuffer>) {
+    if (isJudging) return;
+    isJudging = true;
+    try {
+      const sound = soundIn(await model(window));
+      if (sound && !isStopped && !isDeaf()) onSound(sound);
+    } finally {
+      isJudging = false;
+    }
+  }
+
+  function hearWith(model: SoundModel): SamplesListener {
+    const resample = createResampler(SAMPLE_RATE);
+    let cut: ((samples: Float32Array) => void) | undefined;
+    return (samples, sampleRate) => {
+      if (isDeaf()) {
+        cut = undefined;
+        return;
+      }
+      cut ??= createWindowCutter((window) => quietly(judge(model, window)));
+      cut(resample(samples, sampleRate));
+    };
+  }
+
+  async function start() {
+    const model = await classifier.loadModel(modelUri);
+    if (!isStopped) closeMicrophone = classifier.openMicrophone(SAMPLE_RATE, hearWith(model));
+  }
+
+  quietly(start());
+  return () => {
+    isStopped = true;
+    closeMicrophone?.();
+  };
+}
