@@ -1,0 +1,43 @@
+import { group, line, oval, pair, placed, solid, type Drawing, type Point } from './drawing';
+import { LEAF, leaf } from './motifs';
+
+export const SPROUT_AT: Point = [0, -118];
+
+const petal = solid(oval(0, -13, 10.5), 'blush');
+const blossom = group(
+  ...[0, 72, 144, 216, 288].map((degrees) => placed(petal, 0, -14, 1, degrees)),
+  solid(oval(0, -14, 7.5), 'gold'),
+);
+const openingBud = group(
+  solid(oval(0, -21, 6), 'gold'),
+  pair(placed(solid(LEAF, 'blush', 6), 0, 0, 0.54, 22)),
+);
+
+function flowerAt(level: number): Drawing | null {
+  if (level >= 10) return blossom;
+  if (level === 9) return openingBud;
+  if (level === 8) return solid(oval(0, -11, 9, 11), 'blush');
+  if (level === 7) return solid(oval(0, -10, 6.5, 8), 'accent');
+  return null;
+}
+
+/** Each bond level makes the sprout taller, and adds a leaf or a step towards its blossom. */
+export function sproutAt(level: number) {
+  const height = 16 + 4.4 * level;
+  const leafSize = 0.5 + 0.04 * level;
+  const fork = -0.3 * height;
+
+  const stem = group(line(`M0 0Q-4 ${-height / 2} 0 ${-height}`, 'leaf', 7));
+  if (level >= 5) stem.parts.push(placed(leaf, -2, fork, 0.5, 73));
+  if (level >= 6) stem.parts.push(placed(leaf, -2, fork, 0.45, -73));
+
+  // The second leaf comes at level 2, and has caught up by level 4.
+  const secondLeafSize = (leafSize - 0.1) * Math.min(1, (level + 1) / 5);
+  return {
+    height,
+    stem,
+    rightLeaf: placed(leaf, 0, 0, leafSize),
+    leftLeaf: level >= 2 ? placed(leaf, 0, 0, secondLeafSize) : null,
+    flower: flowerAt(level),
+  };
+}
