@@ -1,0 +1,103 @@
+import type { Story } from '../story';
+
+export const lostProperty: Story = {
+  id: 'lost-property',
+  title: 'Lost Property',
+  subjects: [
+    'space',
+    'alien',
+    'planet',
+    'star',
+    'rocket',
+    'spaceship',
+    'astronaut',
+    'moon',
+    'science',
+  ],
+  music: 'music-adventure',
+  cast: {
+    Narrator: { pitch: 1.1, rate: 1 },
+    Alien: { pitch: 1.6, rate: 1.1 },
+    'Doctor Okoro': { pitch: 0.85, rate: 0.95 },
+  },
+  lines: [
+    [
+      'Narrator',
+      'talking',
+      'Long ago, the people of Earth built a beautiful space probe, and flung it out towards the stars.',
+    ],
+    ['Narrator', 'surprised', 'Sixty years later, on a wet Tuesday, somebody brought it back.'],
+    ['Alien', 'grumpy', 'Galactic Lost Property. You dropped this. Sign here.'],
+    [
+      'Narrator',
+      'amazed',
+      'He had five arms, five woolly gloves and a clipboard. Doctor Okoro, who was on the night shift, let go of her sandwich.',
+    ],
+    [
+      'Doctor Okoro',
+      'amazed',
+      "You're an alien! I have so many questions. How did the universe begin?",
+    ],
+    ['Alien', 'calm', 'Somebody left it on a bus. Sign here.'],
+    ['Doctor Okoro', 'confused', "But we didn't drop that probe. We threw it."],
+    ['Alien', 'surprised', "You threw it? Then that's littering. That's a different form."],
+    ['Alien', 'grumpy', "And while I'm here, are those your three cars parked on the Moon?"],
+    ['Doctor Okoro', 'shy', 'We were only going to be five minutes.'],
+    [
+      'Alien',
+      'grumpy',
+      "Nine million years I've been in this job. Comets left running. Rings left around planets.",
+    ],
+    [
+      'Alien',
+      'grumpy',
+      "Last week somebody handed in a black hole. I put it in the cupboard. Now I can't find the cupboard.",
+    ],
+    ['Doctor Okoro', 'curious', "Doesn't anyone come to collect things?"],
+    [
+      'Alien',
+      'sad',
+      'Nobody has ever come. I have a little bell on the counter. Sometimes I ring it myself, to check that it works.',
+    ],
+    [
+      'Narrator',
+      'calm',
+      'Doctor Okoro looked at him for a moment. Then she unscrewed a golden record from the side of the probe, and put it on.',
+    ],
+    [
+      'Narrator',
+      'loving',
+      'Out came the sound of rain. Then birds, and a violin, and people saying hello in fifty-five languages.',
+    ],
+    ['Doctor Okoro', 'loving', "You see, it isn't litter. It's a letter."],
+    ['Alien', 'confused', "But there's no name on it. Who is it for?"],
+    ['Doctor Okoro', 'happy', 'Whoever finds it.'],
+    ['Alien', 'whispering', 'But I found it.'],
+    ['Doctor Okoro', 'cheeky', 'Then you had better sign here.'],
+    [
+      'Narrator',
+      'loving',
+      'He signed. It took three tries, because all of his hands were shaking. He had never had any post before.',
+    ],
+    [
+      'Alien',
+      'shy',
+      'Do your people ever travel? Out past the Dog Star, for instance? Weekdays, nine to five?',
+    ],
+    ['Doctor Okoro', 'sorry', "It's a terribly long way. We would need a very good reason."],
+    ['Alien', 'sad', 'Of course. Quite right. Good night.'],
+    [
+      'Narrator',
+      'calm',
+      'He tucked the probe under three arms and climbed into his ship. It rose above the car park. It hovered. A window opened.',
+    ],
+    [
+      'Narrator',
+      'curious',
+      'Something small came tumbling down through the rain, and landed at her feet.',
+    ],
+    ['Narrator', 'amazed', 'It was a woolly glove. Pinned to it was an extremely detailed map.'],
+    ['Alien', 'cheeky', 'Oh dear! I seem to have dropped something!'],
+    ['Narrator', 'happy', 'They started building the rocket on Wednesday.'],
+  ],
+};

@@ -1,0 +1,120 @@
+import type { Story } from '../story';
+
+export const substituteEcho: Story = {
+  id: 'substitute-echo',
+  title: 'The Substitute Echo',
+  subjects: ['echo', 'mountain', 'cave', 'troll', 'friend', 'friendship', 'job'],
+  music: 'music-dreamy',
+  cast: {
+    Narrator: { pitch: 1.1, rate: 1 },
+    Bunty: { pitch: 1.45, rate: 1.12 },
+    Echo: { pitch: 0.9, rate: 0.85 },
+    Hiker: { pitch: 0.7, rate: 1.05 },
+    Boy: { pitch: 1.6, rate: 0.92 },
+  },
+  lines: [
+    [
+      'Narrator',
+      'talking',
+      'After eleven thousand years without a day off, the Echo of Grumble Mountain was going on holiday.',
+    ],
+    [
+      'Narrator',
+      'cheeky',
+      'The agency sent a small troll called Bunty to fill in. Bunty had been sacked from nine jobs, always for chatting.',
+    ],
+    [
+      'Bunty',
+      'curious',
+      'So I sit in this cave and repeat the last thing people say? And I add nothing?',
+    ],
+    ['Echo', 'determined', 'Add nothing.'],
+    [
+      'Bunty',
+      'happy',
+      "Easy! You'll hardly know the difference. Some people think I can't keep quiet, but I doubt it will be a disaster.",
+    ],
+    ['Echo', 'worried', 'It will be a disaster.'],
+    [
+      'Narrator',
+      'talking',
+      'But the bus was coming, so off the Echo went. On Monday, a hiker climbed to the top and filled his lungs.',
+    ],
+    ['Hiker', 'happy', 'Hello!'],
+    ['Bunty', 'happy', 'Hello! Lovely hat!'],
+    ['Hiker', 'confused', 'What?'],
+    ['Bunty', 'worried', 'Sorry. I mean, what?'],
+    [
+      'Narrator',
+      'cheeky',
+      'On Tuesday, a famous yodeller sang for six whole minutes, and then cupped her ear for the reply.',
+    ],
+    ['Bunty', 'shy', 'Yes. All of that.'],
+    ['Narrator', 'talking', 'On Wednesday, the hiker came back to make sure.'],
+    ['Hiker', 'proud', 'I am the king of the world!'],
+    [
+      'Bunty',
+      'talking',
+      'You are the king of the world! But a goat is eating your map, Your Majesty.',
+    ],
+    [
+      'Narrator',
+      'sad',
+      'By Friday there had been fourteen complaints. Bunty promised herself that she would do the next one properly, whatever it was.',
+    ],
+    [
+      'Narrator',
+      'worried',
+      'That evening, a thick fog came down. And out of the fog came a very small voice.',
+    ],
+    ['Boy', 'scared', 'Is anybody there?'],
+    ['Bunty', 'worried', 'Anybody there.'],
+    ['Boy', 'sad', "I can't find the path. I'm all on my own."],
+    [
+      'Narrator',
+      'whispering',
+      'Bunty knew exactly what she was supposed to say. It was only four words. She opened her mouth.',
+    ],
+    [
+      'Bunty',
+      'determined',
+      "No, you are not. Put your hand on the fence, my love, and walk downhill. I'll keep talking until you're home.",
+    ],
+    [
+      'Narrator',
+      'loving',
+      'She talked for three hours. She covered soup, her cousins, and all nine jobs. He could still hear her from his own front door.',
+    ],
+    [
+      'Narrator',
+      'calm',
+      'On Sunday, the Echo returned with a suntan, and went through the fourteen complaints. Underneath them was a card, done in crayon.',
+    ],
+    [
+      'Narrator',
+      'sad',
+      'The Echo looked at that one for a long time. Bunty had already packed her bag and put on her hat.',
+    ],
+    ['Bunty', 'sorry', 'I know. I added things. Nobody could say that was a job well done.'],
+    ['Echo', 'proud', 'Well done.'],
+    [
+      'Bunty',
+      'sad',
+      "You're only saying that because I did. Anyway, you like it quiet. I don't suppose it gets lonely up here.",
+    ],
+    ['Echo', 'shy', 'It gets lonely up here.'],
+    [
+      'Narrator',
+      'loving',
+      'Bunty put down her bag. She chose her next words very carefully, especially the last one.',
+    ],
+    ['Bunty', 'shy', 'Should I go, or should I stay?'],
+    ['Echo', 'loving', 'Stay.'],
+    [
+      'Narrator',
+      'whispering',
+      'And then, for the first time in eleven thousand years, the Echo added something.',
+    ],
+    ['Echo', 'shy', 'Lovely hat.'],
+  ],
+};
