@@ -1,0 +1,1 @@
+export type Question = [ask: string, right: string, wrong: string, wrong: string, wrong: string];
