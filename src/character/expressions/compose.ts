@@ -11,7 +11,7 @@ export type Expression = {
   frames: [Frame, ...Frame[]];
 };
 
-type Change = Partial<Frame>;
+export type Change = Partial<Frame>;
 
 /** The first frame says how it differs from the content face, and each later one from the last. */
 export function compose(

@@ -1,19 +1,35 @@
-import { EXPRESSION_TAGS, type ExpressionTag } from '../tags';
-import { compose, type Expression, type Frame } from './compose';
+import type { ExpressionTag } from '../tags';
+import { ALARMS } from './alarms';
+import { ANIMAL_FACES } from './animals';
+import { BRIGHT_FEELINGS } from './brightFeelings';
+import type { Expression, Frame } from './compose';
+import { CONVERSATION } from './conversation';
+import { HEAVY_FEELINGS } from './heavyFeelings';
+import { LIVELY_MOODS } from './livelyMoods';
+import { MOTION } from './motion';
+import { OCCASIONS } from './occasions';
+import { PLAY } from './play';
+import { QUIET_MOODS } from './quietMoods';
+import { SOUNDS } from './sounds';
+import { TOUCH } from './touch';
+import { WEATHER } from './weather';
 
 export type { Expression };
 
 export const expressions: Expression[] = [
-  compose(1, ['listening'], 'listening', [{ eyes: 'wide', mouth: 'little', tilt: -6, droop: 30 }]),
-  compose(2, ['thinking'], 'thinking', [{ look: [1, -1], mouth: 'smirk', prop: 'dots', lean: 14 }]),
-  compose(3, ['talking'], 'talking', [{ eyes: 'smiling', mouth: 'open' }]),
-  compose(4, ['greeting', 'happy'], 'delighted', [
-    { eyes: 'happy', mouth: 'grin', cheeks: 'rosy' },
-  ]),
-  compose(5, ['cheeky'], 'winking', [{ eyes: ['round', 'happy'], mouth: 'smirk', prop: 'note' }]),
-  compose(6, ['sorry'], 'sorry', [{ eyes: 'sad', mouth: 'frown', cheeks: 'tear', droop: 120 }]),
-  compose(7, ['game:playing'], 'game face', [{ eyes: 'keen', mouth: 'smirk', cheeks: null }]),
-  compose(8, [...EXPRESSION_TAGS], 'content', [{}]),
+  ...CONVERSATION,
+  ...OCCASIONS,
+  ...BRIGHT_FEELINGS,
+  ...HEAVY_FEELINGS,
+  ...LIVELY_MOODS,
+  ...QUIET_MOODS,
+  ...TOUCH,
+  ...MOTION,
+  ...SOUNDS,
+  ...WEATHER,
+  ...ALARMS,
+  ...PLAY,
+  ...ANIMAL_FACES,
 ];
 
 /** The first is the tag's usual face, and the one for still pictures. */

@@ -1,5 +1,11 @@
 import { use, useEffect, useState } from 'react';
-import { useDerivedValue, useSharedValue, withSpring, withTiming } from 'react-native-reanimated';
+import {
+  useDerivedValue,
+  useSharedValue,
+  withSpring,
+  withTiming,
+  type WithSpringConfig,
+} from 'react-native-reanimated';
 
 import { durations } from '@/components/theme/tokens';
 
@@ -13,7 +19,7 @@ export const SPRINGS = {
 };
 
 /** Follows the target on a spring. */
-export function useSprung(target: number, spring = SPRINGS.head) {
+export function useSprung(target: number, spring: WithSpringConfig = SPRINGS.head) {
   const { lively } = use(Stage);
   return useDerivedValue(() => (lively ? withSpring(target, spring) : target));
 }

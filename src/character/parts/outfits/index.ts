@@ -1,8 +1,10 @@
-import { line, oval, pair } from '../drawing';
+import { ACCESSORIES } from './accessories';
+import { FARM_ANIMALS } from './farm';
 import type { Outfit } from './outfit';
+import { WILD_ANIMALS } from './wild';
 
-export type OutfitName = 'glasses';
+const wardrobe = { ...ACCESSORIES, ...FARM_ANIMALS, ...WILD_ANIMALS };
 
-export const OUTFITS: Record<OutfitName, Outfit> = {
-  glasses: { front: pair(line(oval(-84, -18, 70), 'gold', 7)) },
-};
+export type OutfitName = keyof typeof wardrobe;
+
+export const OUTFITS: Record<OutfitName, Outfit> = wardrobe;

@@ -1,10 +1,7 @@
-import { oval, solid } from '../drawing';
-import { note } from '../motifs';
-import { overhead } from './prop';
+import { SIGNS } from './signs';
+import { SKIES } from './skies';
+import { THINGS } from './things';
 
-export const PROPS = {
-  note: overhead(note('sky')),
-  dots: overhead(solid(oval(-26, 32, 5) + oval(-2, 16, 7) + oval(22, 0, 9), 'grey')),
-};
+export const PROPS = { ...SIGNS, ...THINGS, ...SKIES };
 
 export type PropName = keyof typeof PROPS;
