@@ -1,3 +1,5 @@
+import { lightFormat } from 'date-fns/lightFormat';
+
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -27,4 +29,14 @@ export function createTimer() {
     },
     cancel: () => clearTimeout(handle),
   };
+}
+
+/** The local calendar day, as "2027-05-04". */
+export function localDay(time: Date | string): string {
+  return lightFormat(time, 'yyyy-MM-dd');
+}
+
+/** "7 am", "7:45 pm". */
+export function spokenTime(time: Date | string): string {
+  return lightFormat(time, 'h:mm aaa').replace(':00', '');
 }

@@ -2,8 +2,8 @@ import type { Stop } from '@/lib/async';
 
 export type RecogniserSupport = 'ready' | 'needsLanguagePack' | 'unsupported';
 
-/** "silence" is the routine end of a quiet spell; the others are faults. */
-export type RecognitionEnd = 'silence' | 'failed' | 'denied' | 'needsLanguagePack';
+/** "interrupted" is any end that starting again may cure. */
+export type RecognitionEnd = 'interrupted' | 'denied' | 'needsLanguagePack';
 
 export interface RecognitionEvents {
   /** The whole utterance so far. A final one closes it, but may never come. */
