@@ -22,6 +22,7 @@ export function listenForSounds({ classifier, modelUri, isDeaf, onSound }: Heari
   let closeMicrophone: Stop | undefined;
 
   async function judge(model: SoundModel, window: Float32Array<ArrayBuffer>) {
+    // A slow phone skips windows: a queue would make it react ever later.
     if (isJudging) return;
     isJudging = true;
     try {
@@ -34,14 +35,10 @@ export function listenForSounds({ classifier, modelUri, isDeaf, onSound }: Heari
 
   function hearWith(model: SoundModel): SamplesListener {
     const resample = createResampler(SAMPLE_RATE);
-    let cut: ((samples: Float32Array) => void) | undefined;
+    const windows = createWindowCutter((window) => quietly(judge(model, window)));
     return (samples, sampleRate) => {
-      if (isDeaf()) {
-        cut = undefined;
-        return;
-      }
-      cut ??= createWindowCutter((window) => quietly(judge(model, window)));
-      cut(resample(samples, sampleRate));
+      if (isDeaf()) windows.forget();
+      else windows.add(resample(samples, sampleRate));
     };
   }
 

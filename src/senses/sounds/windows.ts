@@ -1,54 +1,60 @@
-/** YAMNet judges 0.975 s of sound at 16 kHz. */
+import { createLoudnessGate } from './loudness';
+
+/** YAMNet judges 0.975 s of sound at 16 kHz. The window slides on by blocks of 75 ms. */
 export const SAMPLE_RATE = 16_000;
-const WINDOW_LENGTH = 15_600;
-
-/** Sound is weighed in blocks of 75 ms. */
 const BLOCK_LENGTH = 1200;
-const BLOCKS_AFTER_ONSET = 11;
-const BLOCKS_BETWEEN_WINDOWS = 3;
-const BLOCKS_OF_BACKGROUND = 64;
+const WINDOW_BLOCKS = 13;
 
-const QUIET_LEVEL = 0.003;
-const RISE_OVER_BACKGROUND = 3;
+/** The model mistakes a sound that has only begun, so an onset must be this far into the window. */
+const BLOCKS_AFTER_ONSET = 3;
+/** Its scores swing with a short sound's place in the window, so each gets several hearings. */
+const BLOCKS_PER_HEARING = 2;
 
-function levelOf(block: Float32Array): number {
-  let energy = 0;
-  for (const sample of block) energy += sample * sample;
-  return Math.sqrt(energy / block.length);
-}
+/** A sound is still in the room, and in the microphone's buffer, a little after it ends. */
+const ECHO_LENGTH = SAMPLE_RATE / 4;
 
+/** Cuts a stream of samples into the windows that are worth running the model on. */
 export function createWindowCutter(onWindow: (window: Float32Array<ArrayBuffer>) => void) {
-  const window = new Float32Array(WINDOW_LENGTH);
-  const block = window.subarray(-BLOCK_LENGTH);
+  const isLoud = createLoudnessGate();
+  const window = new Float32Array(WINDOW_BLOCKS * BLOCK_LENGTH);
+  const newestBlock = window.subarray(-BLOCK_LENGTH);
+  const loudBlocks = new Array<boolean>(WINDOW_BLOCKS).fill(false);
   let filled = 0;
-  let levels: number[] = [];
-  let due = 0;
-  let sinceLoud = Infinity;
+  let echoLeft = 0;
+  let blocksSinceHearing = 0;
 
-  function weighBlock() {
-    const level = levelOf(block);
-    levels = [...levels, level].slice(-BLOCKS_OF_BACKGROUND);
-    const loud = level > Math.max(QUIET_LEVEL, Math.min(...levels) * RISE_OVER_BACKGROUND);
-    sinceLoud = loud ? 0 : sinceLoud + 1;
-    if (due === 0) {
-      if (loud) due = BLOCKS_AFTER_ONSET;
-      return;
+  function slideOn() {
+    loudBlocks.shift();
+    loudBlocks.push(isLoud(newestBlock));
+    blocksSinceHearing++;
+
+    const holdsSound = loudBlocks.slice(0, -BLOCKS_AFTER_ONSET).includes(true);
+    if (holdsSound && blocksSinceHearing >= BLOCKS_PER_HEARING) {
+      blocksSinceHearing = 0;
+      onWindow(window.slice());
     }
-    if (--due > 0) return;
-    onWindow(window.slice());
-    if (sinceLoud < 7) due = BLOCKS_BETWEEN_WINDOWS;
+    window.copyWithin(0, BLOCK_LENGTH);
+    filled = 0;
   }
 
-  return (samples: Float32Array) => {
-    for (let taken = 0; taken < samples.length;) {
-      const piece = samples.subarray(taken, taken + BLOCK_LENGTH - filled);
-      block.set(piece, filled);
-      taken += piece.length;
-      filled += piece.length;
-      if (filled < BLOCK_LENGTH) return;
-      weighBlock();
-      window.copyWithin(0, BLOCK_LENGTH);
+  return {
+    add(samples: Float32Array) {
+      let rest = samples.subarray(echoLeft);
+      echoLeft = Math.max(0, echoLeft - samples.length);
+      while (rest.length > 0) {
+        const piece = rest.subarray(0, BLOCK_LENGTH - filled);
+        rest = rest.subarray(piece.length);
+        newestBlock.set(piece, filled);
+        filled += piece.length;
+        if (filled === BLOCK_LENGTH) slideOn();
+      }
+    },
+    /** Drops the sound so far, and the echo of it that is still to come. */
+    forget() {
+      window.fill(0);
+      loudBlocks.fill(false);
       filled = 0;
-    }
+      echoLeft = ECHO_LENGTH;
+    },
   };
 }
