@@ -16,13 +16,15 @@ export const ANIMAL_FACES = [
   compose(228, ['animal:dog'], 'dog', [
     { wears: 'dog', pupils: 'glossy', mouth: 'panting', cheeks: null },
   ]),
-  compose(229, ['animal:duck'], 'duck', [{ wears: 'duck', mouth: null, cheeks: null, tilt: 3 }]),
+  compose(229, ['animal:duck'], 'duck', [
+    { wears: 'duck', eyes: 'small', mouth: null, cheeks: null },
+  ]),
   compose(230, ['animal:elephant'], 'elephant', [
     { wears: 'elephant', eyes: 'small', mouth: null, cheeks: null },
   ]),
   compose(231, ['animal:goat'], 'goat', [{ wears: 'goat', eyes: 'soft', mouth: 'buck' }]),
   compose(232, ['animal:goose'], 'goose', [
-    { wears: 'goose', eyes: 'keen', mouth: null, cheeks: null },
+    { wears: 'goose', eyes: 'small', look: [-1, 0], mouth: null, cheeks: null },
   ]),
   compose(233, ['animal:hen'], 'hen', [
     { wears: 'hen', eyes: 'small', look: [1, 1], mouth: null, cheeks: null },
@@ -38,7 +40,7 @@ export const ANIMAL_FACES = [
     { wears: 'pig', eyes: 'happy', mouth: null, cheeks: 'rosy' },
   ]),
   compose(238, ['animal:rooster'], 'rooster', [
-    { wears: 'rooster', eyes: 'squeezed', mouth: null, cheeks: null },
+    { wears: 'rooster', eyes: 'small', look: [0, -1], mouth: null, cheeks: null },
   ]),
   compose(239, ['animal:sea-lion'], 'sea lion', [
     { wears: 'seaLion', pupils: 'glossy', look: [1, -1], mouth: null, cheeks: null },
@@ -47,6 +49,6 @@ export const ANIMAL_FACES = [
     { wears: 'sheep', eyes: 'small', mouth: 'open', cheeks: null },
   ]),
   compose(241, ['animal:wolf'], 'wolf', [
-    { wears: 'wolf', eyes: 'scrunched', mouth: 'oh', cheeks: null, tilt: -6 },
+    { wears: 'wolf', eyes: 'closed', mouth: null, cheeks: null, tilt: -6 },
   ]),
 ];

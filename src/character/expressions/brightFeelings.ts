@@ -6,23 +6,23 @@ export const BRIGHT_FEELINGS = [
   compose(35, ['talking'], 'chatting', [{ mouth: 'open', brows: 'raised', tilt: 4, lean: 8 }]),
   compose(36, ['talking'], 'explaining', [{ ...CHATTY, hands: 'shrug', tilt: -4 }]),
   compose(37, ['talking'], 'by the way', [
-    { mouth: 'smirk', brows: 'quizzical', hands: 'pointUp', tilt: 3 },
+    { mouth: 'smirk', brows: 'quizzical', hands: 'pointOut', tilt: 3 },
   ]),
   compose(38, ['talking'], 'easy-going', [{ eyes: 'soft', mouth: 'open', tilt: -5, lean: -10 }]),
   compose(39, ['happy'], 'beaming', [
     { eyes: 'happy', mouth: 'broad', cheeks: 'rosy', tilt: 6, prop: 'sparkles' },
   ]),
   compose(40, ['happy'], 'bright-eyed', [
-    { pupils: 'glossy', mouth: 'grin', cheeks: 'rosy', droop: 35 },
+    { pupils: 'glossy', mouth: 'buck', cheeks: 'rosy', prop: 'rays', droop: 35 },
   ]),
   compose(41, ['happy'], 'all smiles', [
     { eyes: 'smiling', mouth: 'cheesy', cheeks: 'freckled', tilt: -5 },
   ]),
   compose(42, ['laughing'], 'belly laugh', [
-    { ...LAUGHING, shift: [0, -8], ms: 180 },
-    { shift: [0, 8], ms: 180 },
+    { ...LAUGHING, hands: 'apart', shift: [0, -8], ms: 180 },
+    { shift: [0, 4], ms: 180 },
     { shift: [0, -8], ms: 180 },
-    { shift: [0, 0], tilt: -6 },
+    { prop: 'rattle', shift: [0, 0] },
   ]),
   compose(43, ['laughing'], 'tears of joy', [
     { ...LAUGHING, tilt: -7, ms: 240 },

@@ -58,7 +58,7 @@ export const CONVERSATION = [
     { eyes: 'smiling', mouth: 'broad', prop: 'tick', shift: [0, 0] },
   ]),
   compose(18, ['knowing'], 'professor', [
-    { wears: 'glasses', mouth: 'open', hands: 'pointUp', cheeks: null },
+    { wears: 'glasses', mouth: 'open', hands: 'pointer', cheeks: null },
   ]),
   compose(19, ['knowing'], 'bright idea', [
     { look: [1, -1], mouth: 'ooh', ms: 300 },

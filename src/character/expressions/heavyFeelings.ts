@@ -46,7 +46,7 @@ export const HEAVY_FEELINGS = [
     { eyes: 'glaring', mouth: 'gritted', cheeks: 'hot', prop: 'steam', droop: 15 },
   ]),
   compose(89, ['grumpy'], 'in a huff', [
-    { eyes: 'scrunched', mouth: 'pout', cheeks: 'puffed', wears: 'vein', tilt: -7 },
+    { eyes: 'half', look: [1, 0], mouth: 'pout', cheeks: 'puffed', wears: 'vein' },
   ]),
   compose(90, ['confused'], 'puzzled', [
     { eyes: ['round', 'narrow'], brows: 'quizzical', mouth: 'askew', prop: 'question' },

@@ -42,8 +42,8 @@ export const LIVELY_MOODS = [
   ]),
   compose(106, ['idle:curious'], 'looking around', [
     { look: [-1, 0], mouth: 'ooh', shift: [-22, 0], lean: -20, ms: 800 },
-    { look: [1, 0], shift: [22, 0], lean: 20, ms: 900 },
-    { look: [0, 0], mouth: 'smile', shift: [0, 0], lean: 0, ms: 400 },
+    { look: [1, 0], hands: 'salute', shift: [22, 0], lean: 20, ms: 900 },
+    { look: [0, 0], mouth: 'smile', hands: null, shift: [0, 0], lean: 0, ms: 400 },
   ]),
   compose(107, ['idle:curious'], 'butterfly visit', [
     { look: [1, -1], mouth: 'ooh', prop: 'butterfly' },
@@ -65,7 +65,7 @@ export const LIVELY_MOODS = [
   ]),
   compose(111, ['idle:curious'], 'nose to the glass', [
     { mouth: 'ooh', zoom: 1.1, ms: 400 },
-    { eyes: 'saucer', pupils: 'glossy', zoom: 1.25, shift: [0, 30], droop: 85 },
+    { eyes: 'saucer', pupils: 'glossy', zoom: 1.22, shift: [0, 36], droop: 85 },
   ]),
   compose(112, ['rest:excited'], 'eager', [EAGER]),
   compose(113, ['rest:excited'], 'twinkly', [
@@ -108,10 +108,10 @@ export const LIVELY_MOODS = [
     { ...BORED, brows: 'level', mouth: 'askew', tilt: 4 },
   ]),
   compose(122, ['idle:bored'], 'eye roll', [
-    { ...BORED, eyes: 'soft', look: [-1, 0], ms: 300 },
-    { look: [0, -1], pupils: 'tiny', ms: 800 },
+    { ...BORED, look: [-1, 0], ms: 300 },
+    { eyes: 'round', look: [-0.3, -1], mouth: 'askew', tilt: -6, ms: 800 },
     { look: [1, 0], ms: 300 },
-    { ...BORED, pupils: 'plain', look: [0, 0], ms: 500 },
+    { ...BORED, look: [0, 0], tilt: 0, ms: 500 },
   ]),
   compose(123, ['idle:bored'], 'bubble gum', [
     { ...BORED, wears: 'smallGum', ms: 700 },

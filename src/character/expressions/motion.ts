@@ -10,8 +10,8 @@ export const MOTION = [
     { ...FRIGHTENED, pupils: 'plain', look: [0, 1], mouth: 'ooh', prop: 'whoosh' },
   ]),
   compose(174, ['motion:pickup'], 'what a view', [
-    { ...EAGER, look: [-1, 0], hands: 'salute', ms: 600 },
-    { look: [1, 0], mouth: 'oh', prop: 'clouds' },
+    { ...EAGER, look: [-1, 0], ms: 600 },
+    { look: [1, 0], mouth: 'oh', hands: 'onCheeks', prop: 'clouds' },
   ]),
   compose(175, ['motion:pickup'], 'holding tight', [
     { eyes: 'squeezed', mouth: 'gritted', hands: 'fists', ms: 600 },

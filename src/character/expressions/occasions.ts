@@ -12,7 +12,7 @@ export const OCCASIONS = [
     { eyes: 'dot', wears: 'sunglasses', mouth: 'kiss', prop: 'glitter', tilt: 5 },
   ]),
   compose(26, ['posing'], 'best side', [
-    { eyes: 'soft', look: [1, 0], mouth: 'cheesy', wears: 'bowTie', tilt: -8 },
+    { eyes: 'soft', look: [1, 0], mouth: 'cheesy', wears: 'bowTie', tilt: -4 },
   ]),
   compose(27, ['celebrating'], 'party time', [
     { ...CROUCHED, wears: 'partyHat' },

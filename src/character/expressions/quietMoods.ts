@@ -8,7 +8,7 @@ export const QUIET_MOODS = [
   ]),
   compose(130, ['idle:tired'], 'big yawn', [
     { eyes: 'weary', mouth: 'ooh', ms: 400 },
-    YAWNING,
+    { ...YAWNING, shift: [0, 6] },
     { eyes: 'heavy', mouth: 'little', stretch: 1, droop: 105, ms: 700 },
   ]),
   compose(131, ['idle:tired'], 'rubbing an eye', [
@@ -23,7 +23,7 @@ export const QUIET_MOODS = [
     { ...BLISSFUL, hands: null, stretch: 1, tilt: 0, ms: 700 },
   ]),
   compose(133, ['idle:tired'], 'cocoa', [
-    { eyes: 'heavy', mouth: 'ooh', hands: 'mug', cheeks: 'bags', droop: 110 },
+    { eyes: 'heavy', mouth: 'ooh', hands: 'mug', droop: 110 },
     { eyes: 'closed', mouth: 'smile', cheeks: 'rosy', droop: 70, ms: 1000 },
   ]),
   compose(134, ['idle:tired'], 'long sigh', [

@@ -45,10 +45,10 @@ export const TOUCH = [
     { tilt: -8, lean: -20, droop: 55 },
   ]),
   compose(163, ['touch:tickle'], 'giggling', [
-    { ...DELIGHTED, hands: 'overMouth', stretch: 0.94, ms: 160 },
+    { ...DELIGHTED, mouth: 'little', hands: 'overMouth', stretch: 0.94, ms: 160 },
     { stretch: 1.03, ms: 160 },
     { stretch: 0.96, tilt: 6, ms: 700 },
-    { hands: null, ms: 400 },
+    { mouth: 'grin', hands: null, ms: 400 },
   ]),
   compose(164, ['touch:tickle'], 'holding it in', [
     { eyes: 'squeezed', mouth: 'pout', cheeks: 'puffed', prop: 'rattle', ms: 800 },
@@ -62,7 +62,7 @@ export const TOUCH = [
   compose(166, ['touch:tickle'], 'mercy', [
     { ...LAUGHING, tilt: 6, ms: 220 },
     { tilt: -6, ms: 220 },
-    { cheeks: 'splashing', hands: 'flag', tilt: 3 },
+    { eyes: 'scrunched', hands: 'flag', tilt: 3 },
   ]),
   compose(167, ['touch:cuddle'], 'cuddled', [
     { eyes: 'heart', mouth: 'kitten', cheeks: 'rosy', prop: 'hearts' },

@@ -7,7 +7,6 @@ export const LEFT_EYE_AT: Point = [-84, -18];
 /** Pupils sit a little towards the nose, so that they meet the owner's eyes. */
 export const PUPIL_INSET = 5;
 const PUPIL_TRAVEL = { x: 14, y: 17 };
-const RIM_WIDTH = 12;
 
 export type OpenEye = {
   outline: string;
@@ -36,7 +35,7 @@ export const EYES = {
   }),
   small: open(oval(0, 4, 37, 41), { y: 4, size: 0.68 }),
   saucer: open(oval(0, 0, 56), { size: 1.1 }),
-  smiling: open(`${DOME}V34Q0 14 -46 34Z`, { bottom: 28, y: -8 }),
+  smiling: open(`${DOME}V34Q0 14 -46 34Z`, { bottom: 27, y: -8 }),
   soft: open(`M-46 -18Q0 -36 46 -18V8${BOWL}`, { top: -23, y: 13, size: 0.9 }),
   half: open(`M-46 -6H46V8${BOWL}`, { top: -6, y: 17, size: 0.8 }),
   heavy: open('M-45 20L45 14C42 44 26 56 0 56S-40 46 -45 20Z', {
@@ -60,13 +59,18 @@ export const EYES = {
     y: 22,
     size: 0.68,
   }),
-  narrow: open('M-46 -10Q0 -22 46 -10V18Q0 30 -46 18Z', { top: -14, bottom: 22, y: 7, size: 0.75 }),
+  narrow: open('M-46 4C-44 -16 -26 -18 0 -18S44 -16 46 4C44 26 26 28 0 28S-44 26 -46 4Z', {
+    top: -18,
+    bottom: 28,
+    y: 6,
+    size: 0.66,
+  }),
   happy: shut('M-42 18Q0 -50 42 18', 19),
   gentle: shut('M-40 14Q0 -20 40 14', 16),
   closed: shut('M-42 8Q0 48 42 8', 16),
   flat: shut('M-40 14H40', 16),
   downcast: shut('M-42 24Q10 32 40 -6', 16),
-  scrunched: shut('M-40 -12Q-4 20 40 20M-34 30L-10 24', 16),
+  scrunched: shut('M-34 -22L38 8L-34 34M-42 6L30 8', 13),
   squeezed: shut('M-34 -32L34 2L-34 34', 19),
   crossed: shut('M-30 -30L30 30M30 -30L-30 30', 18),
   blank: shut(oval(0, 0, 38, 44), 14),
@@ -103,8 +107,8 @@ export const PUPILS = {
 export type EyeName = keyof typeof EYES;
 export type PupilName = keyof typeof PUPILS;
 
-export const eyeball = (eye: OpenEye) => solid(eye.outline, 'accent');
-export const eyeRim = (eye: OpenEye) => line(eye.outline, 'accent', RIM_WIDTH);
+export const eyeball = (eye: OpenEye) => solid(eye.outline, 'accent', 12);
+export const eyeRim = (eye: OpenEye) => line(eye.outline, 'accent', 8);
 
 /** Where a look puts the pupil. However far the look, the pupil stays within the rim. */
 export function pupilOffset({ pupil }: OpenEye, lookX: number, lookY: number) {

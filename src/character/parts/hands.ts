@@ -16,7 +16,7 @@ function hand(fingers: string): Drawing {
 const spread = hand('M-11 -6L-19 -28M-1 -8L-2 -35M9 -8L15 -31M10 6L30 -5');
 const mitt = hand('M-12 0V-26M0 0V-32M11 0V-27M10 8L27 -5');
 const fist = hand('M-14 -4V-13M0 -4V-17M14 -4V-13');
-const finger = hand('M8 0V-42M-4 -4V-17M-15 -4V-11');
+const finger = hand('M13 0V-40M1 4V-14M-10 6V-12M-20 6V-8');
 const holding = (halfWidth: number, y: number) => pair(placed(fist, -halfWidth, y, 0.85, 80));
 
 export const HANDS = {
@@ -25,8 +25,8 @@ export const HANDS = {
   cheer: pair(placed(spread, -156, -106, 1, -22)),
   shrug: pair(placed(spread, -146, 112, 1, -62)),
   fists: pair(placed(fist, -92, 112, 1.15, 10)),
-  punch: placed(fist, -150, -118, 1.3, -15),
-  chin: placed(hand('M8 0L30 -26M-8 0L-30 -14'), 4, 121),
+  punch: group(placed(fist, -148, -134, 1.3, -10), line('M-156 -94l3 20M-138 -96l2 12', 'grey', 5)),
+  chin: placed(hand('M-8 -12L-40 -16M-8 0H-18M-6 11H-15M10 -6L20 -26'), 20, 122),
   peekaboo: pair(placed(spread, -88, 12, 1.9, 14)),
   peek: placed(spread, -88, 12, 1.9, 14),
   rub: placed(fist, -96, 14, 1.4, 30),
@@ -35,14 +35,26 @@ export const HANDS = {
   overEars: pair(placed(mitt, -166, 6, 1.25, 6)),
   toEar: placed(mitt, -166, 14, 1.2, -8),
   aside: flipped(placed(mitt, -66, 102, 1.3, 8)),
-  shush: placed(finger, -8, 118, 1.15),
-  pointUp: placed(finger, -164, 78, 1.2, -6),
+  shush: placed(finger, -14, 118, 1.15, -4),
+  pointer: group(
+    line('M-152 118L-176 -70', 'tan', 7),
+    placed(star, -177, -80, 0.3),
+    placed(fist, -156, 104, 0.9, 75),
+  ),
   pointOut: placed(finger, 136, 108, 1.15, 78),
   fidget: pair(placed(finger, -48, 116, 0.95, 88)),
-  thumbsUp: placed(hand('M-10 0L-8 -38M0 -10H20M0 2H22M0 14H18'), 128, 114, 1.15),
+  thumbsUp: placed(
+    group(
+      hand('M-12 0Q-2 -16 -2 -33M-6 0L2 -30M0 -10H24M0 2H25M0 14H21'),
+      line('M16 -4H30M16 8H29', 'moss', 3),
+    ),
+    128,
+    118,
+    1.15,
+  ),
   peace: placed(hand('M-6 0L-17 -42M6 0L15 -43M8 4L20 -6'), 156, 82, 1.15, 8),
   salute: placed(mitt, -136, -96, 1.2, 78),
-  scratch: placed(fist, -132, -116, 1.15, 125),
+  scratch: placed(spread, -136, -108, 1.1, 105),
   apart: pair(placed(mitt, -88, 120, 1, -18)),
   together: pair(placed(hand('M-6 0L2 -24M8 0L12 -27'), -20, 126, 0.95)),
   heart: group(placed(solid(HEART, 'red', 12), 0, 120, 0.58), holding(42, 122)),
@@ -83,9 +95,10 @@ export const HANDS = {
     placed(fist, 76, 120, 0.8, 80),
   ),
   microphone: group(
-    line('M76 92L112 138', 'slate', 15),
-    solid(oval(72, 86, 20), 'grey'),
-    placed(fist, 102, 124, 0.8, -50),
+    line('M80 88L124 138', 'violet', 16),
+    edged(oval(74, 82, 25), 'grey'),
+    line('M62 80l12 -12M68 92l18 -18', 'slate', 4),
+    placed(fist, 116, 128, 0.7, -50),
   ),
   gamepad: group(
     solid(box(-62, 102, 124, 44, 22), 'violet'),

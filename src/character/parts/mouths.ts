@@ -55,7 +55,7 @@ export const MOUTHS = {
     line('M1 10V26', 'red', 3),
     lips('M-30 -2Q0 14 30 -2'),
   ),
-  lick: group(solid(oval(21, -5, 11, 14), 'blush'), lips('M-28 2Q2 22 32 2')),
+  lick: group(line('M13 13L20 24', 'blush', 19), lips('M-26 4Q4 18 30 -2')),
   panting: group(solid('M-15 8L0 2L15 8V32a15 15 0 0 1 -30 0Z', 'blush'), lips(KITTEN)),
   drool: group(line('M16 12V34', 'sky', 10), lips('M-24 2Q0 18 24 6')),
 } satisfies Record<string, Drawing>;

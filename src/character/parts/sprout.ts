@@ -3,6 +3,7 @@ import { LEAF, leaf } from './motifs';
 
 export const SPROUT_AT: Point = [0, -118];
 
+const veinedLeaf = group(leaf, line('M0 -12V-36', 'accent', 4));
 const petal = solid(oval(0, -13, 10.5), 'blush');
 const blossom = group(
   ...[0, 72, 144, 216, 288].map((degrees) => placed(petal, 0, -14, 1, degrees)),
@@ -21,23 +22,23 @@ function flowerAt(level: number): Drawing | null {
   return null;
 }
 
-/** Each bond level makes the sprout taller, and adds a leaf or a step towards its blossom. */
+/** Each bond level makes the sprout taller, and adds to its leaves or its flower. */
 export function sproutAt(level: number) {
   const height = 16 + 4.4 * level;
   const leafSize = 0.5 + 0.04 * level;
+  const secondLeafSize = level === 2 ? 0.38 : leafSize - 0.08;
+  const topLeaf = level >= 4 ? veinedLeaf : leaf;
   const fork = -0.3 * height;
 
   const stem = group(line(`M0 0Q-4 ${-height / 2} 0 ${-height}`, 'leaf', 7));
   if (level >= 5) stem.parts.push(placed(leaf, -2, fork, 0.5, 73));
   if (level >= 6) stem.parts.push(placed(leaf, -2, fork, 0.45, -73));
 
-  // The second leaf comes at level 2, and has caught up by level 4.
-  const secondLeafSize = (leafSize - 0.1) * Math.min(1, (level + 1) / 5);
   return {
     height,
     stem,
-    rightLeaf: placed(leaf, 0, 0, leafSize),
-    leftLeaf: level >= 2 ? placed(leaf, 0, 0, secondLeafSize) : null,
+    rightLeaf: placed(topLeaf, 0, 0, leafSize),
+    leftLeaf: level >= 2 ? placed(topLeaf, 0, 0, secondLeafSize) : null,
     flower: flowerAt(level),
   };
 }

@@ -21,6 +21,7 @@ import { Stage } from './stage';
 const BROWS_REACH: Point = [130, 52];
 const CHEEKS_REACH: Point = [190, 100];
 const BLINK_SQUASH = 0.025;
+const SPEECH_STRETCH = 0.015;
 
 /** How far the head goes along with the eyes. */
 const HEAD_FOLLOW = 6;
@@ -32,7 +33,7 @@ export function Head({ pose, level, mouth, gaze }: Props) {
   const eyesOpen = 'outline' in EYES[left] || 'outline' in EYES[right];
   const blink = useBlink(eyesOpen);
   const look = useLook(pose.look, gaze, eyesOpen);
-  const posture = usePosture(pose, look, blink);
+  const posture = usePosture(pose, look, blink, mouth);
   const outfit = pose.wears && OUTFITS[pose.wears];
 
   return (
@@ -50,7 +51,12 @@ export function Head({ pose, level, mouth, gaze }: Props) {
   );
 }
 
-function usePosture(pose: Pose, { x: lookX, y: lookY }: Look, blink: SharedValue<number>) {
+function usePosture(
+  pose: Pose,
+  { x: lookX, y: lookY }: Look,
+  blink: SharedValue<number>,
+  mouth: Props['mouth'],
+) {
   const { unit } = use(Stage);
   const x = useSprung(pose.shift[0]);
   const y = useSprung(pose.shift[1]);
@@ -59,7 +65,8 @@ function usePosture(pose: Pose, { x: lookX, y: lookY }: Look, blink: SharedValue
   const stretch = useSprung(pose.stretch);
 
   return useAnimatedStyle(() => {
-    const tallness = stretch.get() - blink.get() * BLINK_SQUASH;
+    const tallness =
+      stretch.get() - blink.get() * BLINK_SQUASH + (mouth?.get() ?? 0) * SPEECH_STRETCH;
     return {
       transform: [
         { translateX: (x.get() + lookX.get() * HEAD_FOLLOW) * unit },

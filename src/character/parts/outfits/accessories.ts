@@ -97,8 +97,16 @@ export const ACCESSORIES = {
   },
   blanket: {
     front: group(
-      solid('M-170 146Q-170 100 -120 100Q0 122 120 100Q170 100 170 146Z', 'violet', 4),
-      line('M-150 108Q-136 98 -116 101Q0 122 116 101Q136 98 150 108', 'cream', 13),
+      solid(
+        'M-166 132Q-160 92 -116 94Q0 112 116 94Q160 92 166 132Q128 152 83 140Q40 152 0 142Q-40 152 -83 140Q-128 152 -166 132Z',
+        'violet',
+        4,
+      ),
+      pair(
+        placed(star, -126, 120, 0.2),
+        placed(star, -28, 124, 0.17),
+        edged(oval(-74, 102, 19, 16), 'leaf'),
+      ),
     ),
   },
   plaster: hat(line('M-26 -30L26 6M-26 6L26 -30', 'tan', 20), solid(oval(0, -12, 8), 'cream')),

@@ -4,6 +4,9 @@ import type { Outfit } from './outfit';
 
 const ear = (paint: Paint) =>
   group(solid(LEAF, paint, 4), placed(solid(LEAF, 'blush'), 0, -9, 0.6));
+/** A bird's head, with dark holes that keep the eyes bright against it. */
+const hood = (paint: Paint) =>
+  group(solid(oval(0, 2, 162, 120), paint), pair(solid(oval(-84, -14, 51, 55), 'ink')));
 const smallNose = solid('M-13 38H13L0 52Z', 'blush', 8);
 const beak = group(
   edged('M-24 56L0 96L24 56Z', 'orange'),
@@ -32,6 +35,7 @@ export const FARM_ANIMALS = {
   cow: {
     behind: group(
       solid('M30 -80C50 -130 150 -110 156 -50S140 40 90 30S14 -30 30 -80Z', 'cream'),
+      solid(oval(84, -18, 58, 68), 'ink'),
       pair(solid('M-70 -120Q-128 -124 -118 -186Q-100 -150 -60 -146Z', 'tan', 6)),
       pair(placed(ear('cream'), -128, -100, 1.25, -68)),
     ),
@@ -54,9 +58,10 @@ export const FARM_ANIMALS = {
   },
   sheep: {
     behind: pair(
-      placed(ear('slate'), -136, -64, 1.1, -108),
-      solid(oval(-126, -94, 30) + oval(-84, -116, 34) + oval(-30, -108, 36), 'cream'),
-      solid(oval(-150, 56, 26) + oval(-124, 94, 28) + oval(-80, 118, 26), 'cream'),
+      solid(oval(-128, -90, 32) + oval(-84, -112, 34) + oval(-30, -108, 36), 'cream'),
+      solid(oval(-162, -40, 26) + oval(-164, 8, 27) + oval(-150, 56, 28), 'cream'),
+      solid(oval(-122, 94, 28) + oval(-76, 118, 28) + oval(-25, 126, 23), 'cream'),
+      placed(ear('slate'), -134, -68, 1.15, -108),
     ),
     front: smallNose,
   },
@@ -89,47 +94,56 @@ export const FARM_ANIMALS = {
     ),
   },
   duck: {
-    behind: pair(
-      solid('M-128 112Q-186 120 -188 56L-168 70L-166 44Q-128 64 -128 112Z', 'gold', 6),
-      line('M-22 -108q-6 -20 -26 -24', 'gold', 11),
+    behind: group(
+      pair(
+        line('M-22 -108q-6 -20 -26 -24', 'gold', 13),
+        placed(solid(LEAF, 'gold', 6), -130, 122, 1.2, -48),
+      ),
+      hood('gold'),
     ),
     front: group(
-      edged(oval(0, 86, 54, 26), 'orange'),
+      edged(oval(0, 86, 54, 26), 'red'),
       edged(
         'M-78 70C-78 48 -40 56 -26 36Q0 18 26 36C40 56 78 48 78 70C70 96 -70 96 -78 70Z',
-        'gold',
+        'orange',
       ),
       pair(solid(oval(-11, 48, 4, 6), 'brown')),
     ),
   },
   goose: {
-    behind: solid(
-      'M0 -122C120 -122 166 -70 160 0C156 70 66 80 62 146H-62C-66 80 -156 70 -160 0C-166 -70 -120 -122 0 -122Z',
-      'cream',
+    behind: group(
+      pair(line('M-110 128L-186 72M-110 130L-186 102M-110 132L-176 132', 'grey', 20)),
+      hood('cream'),
     ),
     front: group(
-      edged('M-38 60Q0 176 38 60Z', 'orange'),
-      solid('M-24 68Q0 132 24 68Z', 'ink'),
-      edged('M-46 64Q-22 44 0 6Q22 44 46 64Q0 90 -46 64Z', 'orange'),
+      edged('M-38 60Q0 196 38 60Z', 'orange'),
+      solid('M-22 70Q0 140 22 70Z', 'red'),
+      edged('M-46 64Q-22 44 0 6Q22 44 46 64Q0 100 -46 64Z', 'orange'),
       pair(solid(oval(-9, 48, 3, 6), 'ink')),
     ),
   },
   hen: {
     behind: group(
-      solid(oval(-32, -112, 20) + oval(0, -122, 24) + oval(32, -112, 20), 'red'),
-      solid('M140 68C166 68 182 138 140 138S114 68 140 68Z', 'cream'),
-      line('M100 132l76 10M104 143l78 -13', 'tan', 6),
+      solid(oval(-36, -122, 22) + oval(0, -132, 26) + oval(36, -122, 22), 'red'),
+      hood('tan'),
     ),
-    front: beak,
+    front: group(
+      beak,
+      edged('M140 68C166 68 182 138 140 138S114 68 140 68Z', 'cream'),
+      line('M100 132l76 10M104 143l78 -13', 'gold', 6),
+    ),
   },
   rooster: {
     behind: group(
-      line('M-28 -110L-66 -156M-10 -112L-26 -186M10 -112L26 -186M28 -110L66 -156', 'red', 38),
-      pair(solid(oval(-15, 112, 17, 30), 'red')),
-      line('M132 124Q128 60 176 50', 'sky', 13),
-      line('M136 128Q150 84 184 86', 'orange', 13),
-      line('M140 132Q162 112 182 120', 'violet', 13),
+      solid(
+        'M-56 -104C-130 -160 -66 -200 -40 -156C-50 -226 50 -226 40 -156C66 -200 130 -160 56 -104Z',
+        'red',
+      ),
+      line('M110 110Q170 100 184 44', 'sky', 15),
+      line('M104 112Q156 126 188 88', 'orange', 15),
+      line('M96 110Q136 146 178 128', 'violet', 15),
+      hood('brown'),
     ),
-    front: beak,
+    front: group(placed(solid(LEAF, 'red', 8), 0, 142, 1.05), beak),
   },
 } satisfies Record<string, Outfit>;

@@ -84,14 +84,18 @@ export const WILD_ANIMALS = {
   },
   wolf: {
     behind: pair(
-      solid('M-138 -78L-122 -192L-54 -108Z', 'slate', 10),
-      solid('M-120 -102L-113 -156L-82 -114Z', 'cream', 4),
       solid(
-        'M-148 -40L-184 14L-160 18L-184 60L-150 58L-156 98L-84 74Q-146 40 -148 -40Z',
+        'M0 -106H-54L-124 -176L-144 -60L-182 8L-158 14L-178 56L-140 60L-142 92L0 138Z',
         'slate',
-        6,
+        10,
       ),
+      solid('M-122 -92L-114 -144L-80 -108Z', 'cream', 4),
+      solid('M0 -10C-24 -10 -24 40 -72 58Q-60 128 0 138Z', 'grey', 4),
     ),
-    front: solid('M-18 22H18L0 40Z', 'grey', 10),
+    front: group(
+      solid('M-18 26H18L0 44Z', 'ink', 12),
+      solid(oval(0, 92, 20, 27), 'ink'),
+      pair(solid('M-15 74L-10 88L-5 68Z', 'cream', 2)),
+    ),
   },
 } satisfies Record<string, Outfit>;

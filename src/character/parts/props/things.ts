@@ -116,10 +116,6 @@ export const THINGS = {
       'tan',
     ),
   ),
-  fish: overhead(
-    solid('M-38 0Q-4 -40 30 -4L50 -20V20L30 4Q-4 40 -38 0Z', 'sky', 4),
-    solid(oval(-18, -3, 4), 'ink'),
-  ),
   bottle: overhead(
     solid(oval(10, -34, 8, 13), 'tan'),
     solid(box(-10, -20, 40, 62, 11), 'cream'),
