@@ -7,7 +7,7 @@ import { ICONS } from './icons';
 import { sheetPage } from './sheet';
 
 const SHEET_WIDTH = 2200;
-const FEW_COLOURS = ['+dither', '-colors', '96', '-alpha', 'off'];
+const FEW_COLOURS = ['+dither', '-colors', '255', '-alpha', 'off'];
 
 type Artwork = { page: string; width: number; finish: string[] };
 

@@ -6,7 +6,7 @@ export const LEFT_EYE_AT: Point = [-84, -18];
 
 /** Pupils sit a little towards the nose, so that they meet the owner's eyes. */
 export const PUPIL_INSET = 5;
-const PUPIL_TRAVEL = { x: 14, y: 17 };
+const PUPIL_TRAVEL = { x: 14, y: 15 };
 
 export type OpenEye = {
   outline: string;
@@ -17,7 +17,7 @@ export type OpenEye = {
 export type Eye = OpenEye | { drawing: Drawing };
 
 function open(outline: string, fit: Partial<OpenEye['lids'] & OpenEye['pupil']> = {}): Eye {
-  const { top = -70, bottom = 70, slant = 0, y = 0, size = 1 } = fit;
+  const { top = -56, bottom = 55, slant = 0, y = 0, size = 1 } = fit;
   return { outline, lids: { top, bottom, slant }, pupil: { y, size } };
 }
 
@@ -31,6 +31,8 @@ const BOWL = 'C46 42 28 56 0 56S-46 42 -46 8Z';
 export const EYES = {
   round: open(`${DOME}V8${BOWL}`),
   wide: open('M-52 -8C-52 -48 -30 -64 0 -64S52 -48 52 -8V8C52 48 30 64 0 64S-52 48 -52 8Z', {
+    top: -64,
+    bottom: 64,
     size: 1.15,
   }),
   small: open(oval(0, 4, 37, 41), { y: 4, size: 0.68 }),

@@ -41,8 +41,8 @@ export const HANDS = {
     placed(star, -177, -80, 0.3),
     placed(fist, -156, 104, 0.9, 75),
   ),
-  pointOut: placed(finger, 136, 108, 1.15, 78),
-  fidget: pair(placed(finger, -48, 116, 0.95, 88)),
+  pointOut: placed(flipped(finger), 136, 108, 1.15, 78),
+  fidget: pair(placed(flipped(finger), -48, 119, 0.95, 88)),
   thumbsUp: placed(
     group(
       hand('M-12 0Q-2 -16 -2 -33M-6 0L2 -30M0 -10H24M0 2H25M0 14H21'),

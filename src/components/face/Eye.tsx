@@ -24,7 +24,7 @@ const EYE_REACH: Point = [72, 72];
 const PUPIL_REACH: Point = [32, 40];
 
 /** A shut eye is a thin, slightly wider line, a little below the middle of the open one. */
-const SHUT = { flatten: 0.9, widen: 0.08, drop: 14 };
+const SHUT = { flatten: 0.87, widen: 0.08, drop: 14 };
 
 type Props = {
   shape: EyeName;
