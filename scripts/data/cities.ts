@@ -89,8 +89,8 @@ function regionKeys({ region, regionCode, countryCode }: Settlement): string[] {
 }
 
 /** The first town of each group; the towns come largest first. */
-function largestOfEach(towns: Settlement[], groupOf: (town: Settlement) => string): Settlement[] {
-  const largest = new Map<string, Settlement>();
+function largestOfEach<Town>(towns: Town[], groupOf: (town: Town) => string): Town[] {
+  const largest = new Map<string, Town>();
   for (const town of towns) if (!largest.has(groupOf(town))) largest.set(groupOf(town), town);
   return [...largest.values()];
 }
