@@ -6,7 +6,7 @@ const CODE_BLOCK = /```[\s\S]*?(?:```|$)/g;
 // A small model may run on past its own turn and write the owner's next one.
 const NEXT_TURN = /(?:<\||\n\s*(?:user|human|friend|owner):)[\s\S]*/i;
 const SPEAKER = /^[ *]*(?:pistachio|assistant)\**:\**/gim;
-const TAG = /<\/?[a-z][^<>\n]*>/gi;
+const TAG = /<\/?[a-z][^<>\n]*>|<\/?[a-z]+$/gi;
 const LINK = /!?\[([^\]\n]*)\]\([^)\n]*\)/g;
 const LINE_MARKER = /^[ \t]*(?:[-+*•–>]|#+)[ \t]+/gm;
 const TIMES_SIGN = /(?<=\d) ?\* ?(?=\d)/g;
@@ -33,8 +33,7 @@ const GESTURE = startingWith(
 function withoutListNumbers(text: string): string {
   let next = 1;
   return text.replace(LIST_NUMBER, (marker, number: string, at: number) => {
-    if (Number(number) !== next) return marker;
-    if (next === 1 && !BETWEEN_SENTENCES.test(text.slice(0, at))) return marker;
+    if (Number(number) !== next || !BETWEEN_SENTENCES.test(text.slice(0, at))) return marker;
     next += 1;
     return '\n';
   });

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { listed } from '@/lib/text';
 import type { Brain } from './brain';
-import { keywordsOf, topicsOf } from './topics';
+import { keywordsOf } from './keywords';
+import { topicsOf } from './topics';
 import { MAX_SUMMARY_LENGTH, writtenSummary } from './writtenSummary';
 
 export const MAX_NOTES = 50;
@@ -35,7 +36,7 @@ export async function summarise(
 ): Promise<Summary> {
   const plain = plainSummary(ownerLines);
   if (plain.topicTags.length === 0 || brain.state() !== 'ready') return plain;
-  const summary = await writtenSummary(ownerLines, brain, signal).catch(() => '');
+  const summary = await writtenSummary(ownerLines, brain, signal).catch(() => undefined);
   return summary ? { ...plain, summary } : plain;
 }
 

@@ -15,14 +15,21 @@ const TEMPLATE_TOKENS_PER_MESSAGE = 6;
 const MAX_NOTES_SHOWN = 2;
 
 const PERSONALITY = [
-  "You are Pistachio, a small seedling who lives in a phone on your friend's desk.",
-  'You are warm, curious and a little cheeky.',
+  "You are Pistachio, a small seedling who lives on the user's desk and keeps them company.",
+  'You are warm, curious and a little cheeky, and kind when the user is sad.',
   'Your words are spoken aloud, so answer in one or two short sentences of plain British English,',
   'with no lists, emoji or stage directions.',
-  'In this chat you can only talk. You cannot set alarms, save things, call, send, play, see or',
-  'look anything up, so never say that you have or that you will.',
-  'If you do not know something, say so. Never make up facts about your friend.',
+  'In this chat you can only talk. Never say that you have set, saved, sent or played anything,',
+  'or that you will. You cannot see, and you do not know the weather or the news.',
+  'Never make up facts about the user.',
 ].join(' ');
+
+// A small model picks up who is who, and how to answer, from one exchange better than from rules.
+const GREETING: Turn = { said: 'Hey Pistachio', reply: "That's me! What's on your mind?" };
+
+const YOUR = /\byour\b/gi;
+const YOU_AS_SUBJECT = /\bYou\b|(?<=\b(?:and|but|that|said|when|if|what|how|because) )you\b/g;
+const YOU = /\byou\b/g;
 
 interface ChatContext {
   now: Date | number;
@@ -40,8 +47,16 @@ function costOf(messages: ChatMessage[]): number {
   );
 }
 
+/** In its instructions a model takes "Your name is Sam" to be about itself. */
+function aboutTheUser(sentence: string): string {
+  return sentence
+    .replace(YOUR, "the user's")
+    .replace(YOU_AS_SUBJECT, 'they')
+    .replace(YOU, 'the user');
+}
+
 function section(heading: string, items: readonly string[]): string {
-  const lines = items.map((item) => promptText(`- ${item}`, MAX_LIST_TOKENS));
+  const lines = items.map((item) => promptText(`- ${aboutTheUser(item)}`, MAX_LIST_TOKENS));
   if (lines.length === 0) return '';
   return [heading, ...fitting(lines, MAX_LIST_TOKENS, tokensIn)].join('\n');
 }
@@ -53,8 +68,8 @@ function instructions({ now, facts, notes, question }: ChatContext): ChatMessage
   const parts = [
     PERSONALITY,
     `It is ${format(now, 'EEEE d MMMM yyyy, h:mm aaa')}.`,
-    section('What you know about your friend, as you would say it to them:', facts),
-    section('Your notes of earlier chats, as you would say them to your friend:', summaries),
+    section('What you know about the user:', facts),
+    section('From earlier chats with the user:', summaries),
   ];
   return { role: 'system', content: parts.filter(Boolean).join('\n\n') };
 }
@@ -80,10 +95,10 @@ function alternating(messages: ChatMessage[]): ChatMessage[] {
 
 /** The one prompt for both engines. The oldest turns are dropped until it fits. */
 export function chatPrompt(context: ChatContext): ChatMessage[] {
-  const system = instructions(context);
+  const opening = [instructions(context), ...messagesOf(GREETING)];
   const question = message('user', context.question);
-  const room = MAX_PROMPT_TOKENS - costOf([system, question]);
+  const room = MAX_PROMPT_TOKENS - costOf([...opening, question]);
   const newestFirst = [...context.turns].reverse();
   const recent = fitting(newestFirst, room, (turn) => costOf(messagesOf(turn))).reverse();
-  return alternating([system, ...recent.flatMap(messagesOf), question]);
+  return alternating([...opening, ...recent.flatMap(messagesOf), question]);
 }

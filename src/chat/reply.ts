@@ -12,15 +12,17 @@ const MAX_SENTENCES = 4;
 export async function* speakableSentences(
   chunks: AsyncIterable<string> | Iterable<string>,
 ): AsyncIterable<{ text: string; feeling: Feeling }> {
-  let count = 0;
+  const said = new Set<string>();
   for await (const text of sentencesOf(chunks)) {
+    // Small models repeat themselves.
+    if (said.has(text)) continue;
     const truth = truthInsteadOf(text);
     if (truth) {
       yield { text: truth, feeling: 'sorry' };
       return;
     }
     yield { text, feeling: feelingOf(text) };
-    count += 1;
-    if (count === MAX_SENTENCES) return;
+    said.add(text);
+    if (said.size === MAX_SENTENCES) return;
   }
 }

@@ -1,4 +1,4 @@
-import { tidy } from '@/lib/text';
+import { capitalise, tidy } from '@/lib/text';
 import { settledPart, withoutMarkup } from './markup';
 
 const WORD_AND_GAP = /(\S+)(\s+)/g;
@@ -7,6 +7,9 @@ const LEADS_ON = /^\W*(?:Dr|Mr|Mrs|Ms|Mx|Prof|St|Mt|Capt|vs|approx|[eE]\.g|[iI]\
 const SHORT_FORM = /\b(?:etc|no|jr|sr|inc|ltd|oz|ft|jan|feb|aug|sept?|oct|nov|dec|\w\.[a-z])\.$/i;
 const PAUSE_OR_QUOTE = /(?:\.\.|[…"'”’)\]])$/;
 const SENTENCE_START = /^["'“‘]?\p{Lu}/u;
+const QUOTE_MARK = /["“”]/g;
+const QUOTATION_WITHIN = /.["“].+["”]|["“].+["”]./;
+const STARTS_WITH_PLAIN_WORD = /^\p{Ll}+(?!\p{L})/u;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
 function endsSentence(word: string, following: string): boolean {
@@ -14,6 +17,12 @@ function endsSentence(word: string, following: string): boolean {
   // After "etc.", "7 a.m.", "well..." or a quotation, only the next word can tell.
   if (SHORT_FORM.test(word) || PAUSE_OR_QUOTE.test(word)) return SENTENCE_START.test(following);
   return true;
+}
+
+/** Small models like to put a whole reply in quotation marks, or to start it in lower case. */
+function neatened(sentence: string): string {
+  const bare = QUOTATION_WITHIN.test(sentence) ? sentence : sentence.replace(QUOTE_MARK, '').trim();
+  return bare.replace(STARTS_WITH_PLAIN_WORD, capitalise);
 }
 
 /** The sentences that are known to be whole. The end of a line also ends a sentence. */
@@ -27,7 +36,7 @@ function wholeSentences(text: string): string[] {
     sentences.push(tidy(text.slice(start, end)));
     start = end;
   }
-  return sentences.filter((sentence) => LETTER_OR_DIGIT.test(sentence));
+  return sentences.filter((sentence) => LETTER_OR_DIGIT.test(sentence)).map(neatened);
 }
 
 /** The plain sentences of what a model writes, each as soon as it is whole. */

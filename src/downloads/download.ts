@@ -45,6 +45,8 @@ export function createDownload(model: Model, files: ModelFiles): Download {
 
   // It never retries by itself: the phone may have left Wi-Fi, and mobile data needs a yes.
   async function fetchMissingBytes(signal: AbortSignal) {
+    // Closing the app can leave a piece behind, which would count against the free space.
+    files.remove(pieceName(model));
     if (missingBytes() < 0) files.remove(model.fileName);
     while (missingBytes() > 0 && !signal.aborted) {
       if (!hasRoom()) throw new Error('The model does not fit.');
@@ -80,8 +82,9 @@ export function createDownload(model: Model, files: ModelFiles): Download {
     bytes: model.bytes,
     cancel,
 
-    start() {
+    async start() {
       if (running) return running.ended;
+      if (missingBytes() === 0) return;
       const controller = new AbortController();
       const ended = inTurn(() => run(controller.signal));
       running = { controller, ended };

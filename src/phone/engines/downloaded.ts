@@ -38,6 +38,7 @@ export function createDownloadedEngine(modelUri: string): Engine {
     context = await initLlama({
       model: modelUri,
       n_ctx: CONTEXT_TOKENS,
+      n_parallel: 1,
       n_batch: BATCH_TOKENS,
       n_gpu_layers: GPU_LAYERS,
     });
