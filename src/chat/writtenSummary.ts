@@ -36,12 +36,12 @@ const ADDRESSES_OWNER = /^Your?\b/;
 const STATEMENT = /[.!]$/;
 const FIRST_PERSON = /\b(?:i|me|my|we|our)\b/i;
 const DENIAL = /^(?:not|never|no)$/;
-const FROM_ASKING_ON = /\b(?:asked|wondered|wanted to know|talked about)\b.*/;
+const FROM_ASKING_ON = /\b(?:asked|wondered|talked about)\b.*/;
 const QUESTION = startingWith(
   '[and|but|so] (who|what|which|when|where|why|how|tell me|explain)',
   '[and|but|so] (do|does|did|is|are|am|was|have|can|could|should|would|will)',
 );
-const REPORTING = 'said told asked talked mentioned discussed wondered wanted know feel felt';
+const REPORTING = 'said told asked talked mentioned discussed wondered';
 
 function request(lines: readonly string[]): ChatMessage {
   const quoted = lines.map((line) => `"${promptText(line, MAX_LINE_TOKENS)}"\n`);

@@ -84,6 +84,7 @@ describe("the engine's summary", () => {
     ['drops a "not"', 'You like flying.'],
     ['adds a "not"', "You aren't planning a trip."],
     ['turns a question into a fact', 'You said you like jazz.'],
+    ['invents a wish', 'You want a trip to Lisbon.'],
     ['repeats the owner', "I'm planning a trip to Lisbon on Friday."],
     ['breaks off', 'You are planning a trip to'],
   ])('gives way to the plain one when it %s', async (_, reply) => {
