@@ -15,3 +15,13 @@ export function createQueue() {
 export function quietly(work: Promise<unknown>): void {
   work.catch(() => {});
 }
+
+/** Rejects as soon as the signal aborts, without waiting for the work. */
+export function unlessAborted<T>(signal: AbortSignal, work: Promise<T>): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const abandon = () => reject(new Error('The work was abandoned.'));
+    if (signal.aborted) abandon();
+    signal.addEventListener('abort', abandon);
+    work.then(resolve, reject);
+  });
+}

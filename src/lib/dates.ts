@@ -70,6 +70,10 @@ export function withFixedDays(text: string, now: Date): string {
   });
 }
 
+export function withoutDates(text: string): string {
+  return withWrittenDates(text).replace(WRITTEN_DATE, '');
+}
+
 export function dateIn(text: string): CalendarDate | undefined {
   const [, day, month, year] = WRITTEN_DATE.exec(withWrittenDates(text)) ?? [];
   if (!month) return undefined;

@@ -1,6 +1,7 @@
 /**
  * Turns phrases that read like speech into regular expressions. In a phrase, `(a|b)` is a choice,
- * `[a|b]` is a choice that may be left out, and `*` captures one or more words.
+ * `[a|b]` is a choice that may be left out, `_` is any one word, `*` captures one or more words,
+ * and `$` is the end of what was said.
  *
  *     exactly('what is the [current] (time|hour) [right now]')
  *
@@ -11,7 +12,9 @@ const TOKEN = /\[[^\]]+\]|\([^)]+\)|\S+/g;
 const WORD_START = '(?:^| )';
 const WORD_END = '(?= |$)';
 
-function tokenPattern(token: string): string {
+function tokenPattern(written: string): string {
+  const token = written.replaceAll('_', '\\S+');
+  if (token === '$') return token;
   if (token === '*') return `${WORD_START}(.+?)`;
   if (token.startsWith('[')) return `(?:${WORD_START}(?:${token.slice(1, -1)}))?`;
   if (token.startsWith('(')) return `${WORD_START}(?:${token.slice(1, -1)})`;

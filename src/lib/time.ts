@@ -1,4 +1,4 @@
-import { lightFormat } from 'date-fns/lightFormat';
+import { format } from 'date-fns/format';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -33,10 +33,15 @@ export function createTimer() {
 
 /** The local calendar day, as "2027-05-04". */
 export function localDay(time: Date | string): string {
-  return lightFormat(time, 'yyyy-MM-dd');
+  return format(time, 'yyyy-MM-dd');
 }
 
 /** "7 am", "7:45 pm". */
 export function spokenTime(time: Date | string): string {
-  return lightFormat(time, 'h:mm aaa').replace(':00', '');
+  return format(time, 'h:mm aaa').replace(':00', '');
+}
+
+/** "Tue 4 May 2027, 7:45 pm". */
+export function writtenMoment(time: string): string {
+  return `${format(time, 'EEE d MMM yyyy')}, ${spokenTime(time)}`;
 }
