@@ -1,0 +1,68 @@
+import { createQueue } from '@/lib/async';
+import type { Saved } from '@/lib/saved';
+import { fold } from '@/lib/text';
+import { memoriesWithKey } from './find';
+import { MAX_MEMORIES, overlongPart, type Fact, type Memory } from './memory';
+import { profileOf } from './profile';
+
+export type Outcome =
+  | { result: 'refused'; over: 'key' | 'value' | 'count' }
+  | { result: 'known' | 'added'; memory: Memory }
+  /** With "rivals" both are kept, and only the owner can say whether the earlier still holds. */
+  | { result: 'replaced' | 'rivals'; memory: Memory; earlier: Memory };
+
+function supersedes(fact: Fact, earlier: Memory): boolean {
+  const { sort } = profileOf(fact);
+  const earlierSort = profileOf(earlier).sort;
+  // Where the car is does not change what the car is.
+  if (fact.form === 'named' && earlier.form === 'named')
+    return (sort === 'place') === (earlierSort === 'place');
+  const isSingle = (told: Fact) => told.form === 'named' || told.form === 'state';
+  return isSingle(fact) && isSingle(earlier) && sort === earlierSort && sort !== 'other';
+}
+
+/** Every change to the memories goes through here. Each resolves only once it is saved. */
+export function createMemoryBook(store: Saved<Memory[]>, newId: () => string) {
+  const inOrder = createQueue();
+
+  async function write(fact: Fact, replacing: Memory[]): Promise<Outcome> {
+    const over = overlongPart(fact);
+    if (over) return { result: 'refused', over };
+    const [earlier] = replacing;
+    if (!earlier && store.getState().length >= MAX_MEMORIES)
+      return { result: 'refused', over: 'count' };
+
+    const now = new Date().toISOString();
+    const memory = { id: newId(), createdAt: now, ...earlier, ...fact, updatedAt: now };
+    await exchange(replacing, [memory]);
+    return earlier ? { result: 'replaced', memory, earlier } : { result: 'added', memory };
+  }
+
+  function exchange(going: Memory[], coming: Memory[]) {
+    const ids = new Set([...going, ...coming].map((memory) => memory.id));
+    return store.save((memories) => [...memories.filter(({ id }) => !ids.has(id)), ...coming]);
+  }
+
+  async function remember(fact: Fact): Promise<Outcome> {
+    const sameKey = memoriesWithKey(store.getState(), fact.key).reverse();
+    const known = sameKey.find((memory) => fold(memory.value) === fold(fact.value));
+    if (known) return { result: 'known', memory: known };
+
+    const outdated = sameKey.find((memory) => supersedes(fact, memory));
+    const outcome = await write(fact, outdated ? [outdated] : []);
+    const [earlier] = sameKey;
+    const isInDoubt = outcome.result === 'added' && earlier && fact.form !== 'list';
+    return isInDoubt ? { result: 'rivals', memory: outcome.memory, earlier } : outcome;
+  }
+
+  return {
+    /** Adds the fact, or replaces the one that it makes untrue. */
+    remember: (fact: Fact) => inOrder(() => remember(fact)),
+    /** Saves the fact in place of exactly these memories. */
+    write: (fact: Fact, replacing: Memory[]) => inOrder(() => write(fact, replacing)),
+    forget: (memories: Memory[]) => inOrder(() => exchange(memories, [])),
+    exchange: (going: Memory[], coming: Memory[]) => inOrder(() => exchange(going, coming)),
+  };
+}
+
+export type MemoryBook = ReturnType<typeof createMemoryBook>;

@@ -1,0 +1,66 @@
+import { dateIn } from '@/lib/dates';
+import { containing } from '@/lib/phrases';
+import { fold, tidy } from '@/lib/text';
+import type { Fact } from './memory';
+import { keyIdOf, termsOf } from './terms';
+import { isQuoted, sortOf } from './values';
+import { COLOURS, RELATIONS } from './vocabulary';
+
+export const PEOPLE_TERMS = new Set(termsOf(RELATIONS));
+
+const OWN_LEAD = /^(you|the |$)/;
+const POSSESSIVE = /'s |s' /;
+// A word before one of these says whose it is, even when its apostrophe was not heard.
+const SOMEONES_DETAIL = /\S (name|birthday|age|favou?rite)\b|[^s]s \S/i;
+const COLOUR = containing(`(${COLOURS})`);
+const NAME_LIKE = /^(\p{L}+|\p{Lu}.*)$/u;
+
+function describe(fact: Fact) {
+  const keyTerms = termsOf(fact.key);
+  const sort = sortOf(fact.value);
+  const people = keyTerms.filter((term) => PEOPLE_TERMS.has(term));
+  const key = tidy(fact.key);
+  return {
+    keyId: keyIdOf(key),
+    keyTerms,
+    leadTerms: termsOf(fact.lead),
+    valueTerms: termsOf(fact.value),
+    /** What the value plainly is, so that "what colour is my car" finds "my car is blue". */
+    impliedTerms: [
+      ...(sort === 'number' ? ['number'] : []),
+      ...(COLOUR.test(fact.value) ? ['colour'] : []),
+      ...(people.includes(keyTerms.at(-1) ?? '') && NAME_LIKE.test(fact.value) ? ['name'] : []),
+    ],
+    folded: fold(`${fact.key} ${fact.value}`),
+    date: sort === 'day' && !isQuoted(key) ? dateIn(fact.value) : undefined,
+    sort,
+    people,
+    isSomeoneElses:
+      people.length > 0 ||
+      !OWN_LEAD.test(fact.lead) ||
+      POSSESSIVE.test(key) ||
+      SOMEONES_DETAIL.test(key),
+  };
+}
+
+export type Profile = ReturnType<typeof describe>;
+
+const profiles = new WeakMap<Fact, Profile>();
+
+/** What a fact is about, worked out once for each. */
+export function profileOf(fact: Fact): Profile {
+  let profile = profiles.get(fact);
+  if (!profile) {
+    profile = describe(fact);
+    profiles.set(fact, profile);
+  }
+  return profile;
+}
+
+export function isTopicOf({ keyTerms, leadTerms, impliedTerms }: Profile, term: string): boolean {
+  return keyTerms.includes(term) || leadTerms.includes(term) || impliedTerms.includes(term);
+}
+
+export function isMentionedIn(profile: Profile, term: string): boolean {
+  return isTopicOf(profile, term) || profile.valueTerms.includes(term);
+}
