@@ -1,0 +1,79 @@
+import { matchContacts, spokenName } from '@/calls/matchContacts';
+import type { Talk } from '@/conversation/talk';
+import { withDigits } from '@/lib/numbers';
+import { captured, containing, exactly, startingWith } from '@/lib/phrases';
+import type { Services } from '@/services';
+import { choose } from '../choose';
+import type { Command } from '../command';
+
+const LONGEST_NAME_WORDS = 4;
+
+const WISH = startingWith(
+  '(i|we) (need|want|have|would like|have got|am going|wish) to',
+  '(i must|i should|i gotta|can i|could i|may i|let us|let me|help me|try to|it is time to|time to)',
+);
+const CALL = exactly(
+  '(make|place|start|initiate) [a] [phone|telephone] call (to|with) *',
+  '[phone] (call|phone|ring|dial|telephone) [up] *',
+  'give * a [phone] (call|ring)',
+  'get * on the (phone|line)',
+  '(talk|speak) (to|with) * on the phone',
+  '(connect me to|connect me with|put me through to|get a hold of|get hold of) *',
+);
+const CALL_ANYONE = exactly(
+  '(make|place) a [phone] call [for me]',
+  '(call|phone|ring) (someone|somebody|a friend|a contact) [for me]',
+);
+const AROUND_THE_NAME =
+  /^(my|the) | (for me|now|right now|back|up|again|on (the|his|her) \w+|at (home|work))$/g;
+const NOT_A_PERSON = startingWith(
+  '(me|you|us|it|this|that|a|an|off|out|in|of|for|is|number|calls?|history|battery|settings)',
+);
+const A_RIDE = containing('(taxi|cab|uber|lyft)');
+const PHONE_NUMBER = /^\d[\d ]{2,}$/;
+
+async function findContact(name: string, talk: Talk, { permissions, phoneBook }: Services) {
+  if (!(await permissions.request('contacts'))) {
+    return talk.say(
+      "I'm not allowed to see your contacts. You can change that in the phone's settings.",
+      'sorry',
+    );
+  }
+  const matches = matchContacts(await phoneBook.contacts(), name);
+  if (matches.length === 0) return talk.say(`I can't find ${name} in your contacts.`, 'confused');
+  const chosen = await choose(talk, matches, spokenName);
+  return chosen.length === 1 ? chosen[0] : talk.say("I won't call anyone, then.", 'calm');
+}
+
+export const call: Command<{ name?: string }> = {
+  kind: 'call',
+  help: [
+    { group: 'Calls', title: 'Call a contact', examples: ['Call Mum', 'Give Sam Lee a ring'] },
+  ],
+  match({ plain }) {
+    const request = plain.replace(WISH, '').trim();
+    if (CALL_ANYONE.test(request)) return {};
+    const name = captured(CALL, request)[0]?.replace(AROUND_THE_NAME, '');
+    const isPerson =
+      name &&
+      name.split(' ').length <= LONGEST_NAME_WORDS &&
+      !NOT_A_PERSON.test(name) &&
+      !A_RIDE.test(name);
+    return isPerson ? { name } : undefined;
+  },
+  async run(details, talk, { services }) {
+    const name = details.name ?? (await talk.askOpenly('Who shall I call?'));
+    if (!name) return;
+    const digits = withDigits(name);
+    const contact = PHONE_NUMBER.test(digits)
+      ? { name: digits, number: digits }
+      : await findContact(name, talk, services);
+    if (!contact) return;
+    if (!contact.number)
+      return talk.say(`${spokenName(contact)} has no phone number in your contacts.`, 'sorry');
+
+    await talk.say(`I'll open the dialer for ${spokenName(contact)}.`, 'calling');
+    await services.phoneBook.dial(contact.number);
+    talk.signOff();
+  },
+};

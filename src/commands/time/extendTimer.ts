@@ -1,0 +1,63 @@
+import { isRinging, isTimerLength, secondsLeft } from '@/alarms/alarm';
+import { alarmsMeant } from '@/alarms/alarmsMeant';
+import { readDuration, withoutDuration } from '@/alarms/readDuration';
+import { nameOf, spokenDuration } from '@/alarms/wording';
+import { containing, exactly } from '@/lib/phrases';
+import { choose } from '../choose';
+import type { Command } from '../command';
+import { askDuration, TIMER_LIMITS } from './scheduling';
+
+const MORE = containing('(add|extend|increase|lengthen|longer|more|extra|additional|another|plus)');
+const TO_A_TIMER = containing(
+  '(to|on|onto) [_] [_] [_] (timer|countdown)',
+  '(extend|increase|lengthen) * (timer|countdown)',
+  '(extend|increase) timer',
+  'timer * longer',
+  'timer longer',
+);
+const ONLY_MORE = exactly(
+  '(add|give me|give it|i need|extend|extend it) [on] [another|an|by] [more] [time] [to it|to that|to the time|to my time]',
+  '[another]',
+);
+const ASKS_HOW_MUCH = containing('how (much|many|long)');
+const TARGET = / (?:on to|onto|to|on) /i;
+
+export const extendTimer: Command<{ seconds?: number; which: string }> = {
+  kind: 'extendTimer',
+  help: [
+    {
+      group: 'Time',
+      title: 'Add time',
+      examples: ['Add 2 minutes', 'Add a minute to the tea timer'],
+    },
+  ],
+  match({ text, plain }) {
+    if (!MORE.test(plain) || ASKS_HOW_MUCH.test(plain)) return undefined;
+    const [amount = '', target] = text.split(TARGET);
+    const seconds = readDuration(amount);
+    const isBare =
+      ONLY_MORE.test(withoutDuration(text)) && (seconds !== undefined || plain.includes('time'));
+    return isBare || TO_A_TIMER.test(plain)
+      ? { seconds, which: target ?? withoutDuration(text) }
+      : undefined;
+  },
+  async run({ seconds: said, which }, talk, { stores, alarmClock }) {
+    const extendable = stores.alarms
+      .getState()
+      .filter((alarm) => alarm.kind === 'timer' || isRinging(alarm));
+    const meant = alarmsMeant(extendable, which, new Date());
+    if (meant.length === 0)
+      return talk.say("I can't find a timer like that to add to.", 'confused');
+
+    const [timer] = await choose(talk, meant, (alarm) => `the ${nameOf(alarm)}`);
+    const seconds = timer && (said ?? (await askDuration('How much longer?', talk)));
+    if (!timer || !seconds) return talk.say("I've left it as it was.", 'calm');
+    const left = secondsLeft(timer, new Date()) + seconds;
+    if (!isTimerLength(left)) return talk.say(TIMER_LIMITS, 'sorry');
+    await alarmClock.postpone([timer], seconds);
+    await talk.say(
+      `Added ${spokenDuration(seconds)}. That leaves ${spokenDuration(left)}.`,
+      'alarm:set',
+    );
+  },
+};

@@ -1,0 +1,26 @@
+import { isRinging, isTimerLength, SNOOZE_S } from '@/alarms/alarm';
+import { readDuration } from '@/alarms/readDuration';
+import { spokenDuration } from '@/alarms/wording';
+import { containing, startingWith } from '@/lib/phrases';
+import type { Command } from '../command';
+import { TIMER_LIMITS } from './scheduling';
+
+const SNOOZE = containing('(snooze|snoozing)', 'let me sleep');
+const NOT_ASKING = startingWith('(cancel|stop|disable|turn off|do not|no|what|define)');
+
+export const snooze: Command<{ seconds: number }> = {
+  kind: 'snooze',
+  help: [{ group: 'Time', title: 'Snooze', examples: ['Snooze', 'Snooze for 10 minutes'] }],
+  match({ text, plain }) {
+    if (!SNOOZE.test(plain) || NOT_ASKING.test(plain)) return undefined;
+    return { seconds: readDuration(text) ?? readDuration(`${text} minutes`) ?? SNOOZE_S };
+  },
+  async run({ seconds }, talk, { stores, alarmClock }) {
+    const ringing = stores.alarms.getState().filter(isRinging);
+    if (ringing.length === 0) return talk.say('Nothing is ringing right now.', 'calm');
+    if (!isTimerLength(seconds)) return talk.say(TIMER_LIMITS, 'sorry');
+    await alarmClock.postpone(ringing, seconds);
+    talk.signOff();
+    await talk.say(`Snoozed for ${spokenDuration(seconds)}.`, 'alarm:snoozed');
+  },
+};
