@@ -1,0 +1,3 @@
+import { CityScreen } from '@/screens/CityScreen';
+
+export default CityScreen;

@@ -1,0 +1,3 @@
+import { CreditsScreen } from '@/screens/CreditsScreen';
+
+export default CreditsScreen;

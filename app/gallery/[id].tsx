@@ -1,0 +1,3 @@
+import { PhotoScreen } from '@/screens/gallery/PhotoScreen';
+
+export default PhotoScreen;

@@ -1,0 +1,3 @@
+import { FaceScreen } from '@/screens/face/FaceScreen';
+
+export default FaceScreen;

@@ -1,0 +1,3 @@
+import { MemoryFormScreen } from '@/screens/memories/MemoryFormScreen';
+
+export default MemoryFormScreen;

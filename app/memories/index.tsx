@@ -1,0 +1,3 @@
+import { MemoriesScreen } from '@/screens/memories/MemoriesScreen';
+
+export default MemoriesScreen;

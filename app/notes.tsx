@@ -1,0 +1,3 @@
+import { NotesScreen } from '@/screens/NotesScreen';
+
+export default NotesScreen;

@@ -1,0 +1,3 @@
+import { StoryScreen } from '@/screens/StoryScreen';
+
+export default StoryScreen;

@@ -1,0 +1,3 @@
+import { ThingsToSayScreen } from '@/screens/ThingsToSayScreen';
+
+export default ThingsToSayScreen;

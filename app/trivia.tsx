@@ -1,0 +1,3 @@
+import { TriviaScreen } from '@/screens/trivia/TriviaScreen';
+
+export default TriviaScreen;

@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Camera from 'lucide-react-native/icons/camera';
+import Gamepad from 'lucide-react-native/icons/gamepad-2';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Phone from 'lucide-react-native/icons/phone';
+import Play from 'lucide-react-native/icons/play';
+import Settings from 'lucide-react-native/icons/settings';
+import Timer from 'lucide-react-native/icons/timer';
+import { useState } from 'react';
+import { GROUPS, type Help } from '@/commands/command';
+import { commands } from '@/commands/commands';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { FoldingRow } from '@/components/FoldingRow';
+import { Header } from '@/components/Header';
+import { Phrase } from '@/components/Phrase';
+import { LinkRow } from '@/components/Row';
+import { Screen, ScreenBody } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useCompanion } from '@/components/useCompanion';
+import { WAKE_PHRASE } from '@/conversation/wakePhrase';
+
+const GROUP_ICONS = {
+  Chat: MessageCircle,
+  Memory: Bookmark,
+  Time: Timer,
+  Info: Lightbulb,
+  Play: Gamepad,
+  Camera,
+  Calls: Phone,
+};
+
+const rows = commands
+  .flatMap((command) => command.help)
+  .sort((a, b) => Number(b.isMain ?? false) - Number(a.isMain ?? false));
+
+export function ThingsToSayScreen() {
+  const { conversation, goTo } = useCompanion();
+  const [openRow, setOpenRow] = useState<Help>();
+
+  function start([example = '']: string[]) {
+    goTo('/');
+    conversation.replyTo(example);
+  }
+
+  return (
+    <Screen>
+      <Header title="Things to Say" />
+      <ScreenBody>
+        <Text color="softText">Start with “{WAKE_PHRASE}”, then use your own words.</Text>
+        <Card>
+          <LinkRow
+            icon={Settings}
+            title="Settings"
+            detail="Or hold any corner of my face"
+            onPress={() => router.push('/settings')}
+          />
+        </Card>
+        {GROUPS.map((group) => (
+          <Card key={group} heading={group}>
+            {rows
+              .filter((row) => row.group === group)
+              .map((row) => (
+                <FoldingRow
+                  key={row.title}
+                  icon={GROUP_ICONS[group]}
+                  title={row.title}
+                  isOpen={row === openRow}
+                  onToggle={() => setOpenRow(row === openRow ? undefined : row)}
+                >
+                  {row.examples.map((example) => (
+                    <Phrase key={example}>{example}</Phrase>
+                  ))}
+                  {row.canStart && (
+                    <Button icon={Play} label="Start" onPress={() => start(row.examples)} />
+                  )}
+                </FoldingRow>
+              ))}
+          </Card>
+        ))}
+      </ScreenBody>
+    </Screen>
+  );
+}

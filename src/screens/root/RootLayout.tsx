@@ -1,0 +1,50 @@
+import { Nunito_500Medium } from '@expo-google-fonts/nunito/500Medium';
+import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
+import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+import { ConfirmProvider } from '@/components/Confirm';
+import { colors } from '@/components/theme/tokens';
+import { useCompanion } from '@/components/useCompanion';
+import { ConsentSheet } from './ConsentSheet';
+import { RingingAlarm } from './RingingAlarm';
+import { Toasts } from './Toasts';
+
+export function RootLayout() {
+  const { stores, isLoaded } = useCompanion();
+  const [hasFonts, fontError] = useFonts({ Nunito_500Medium, Nunito_700Bold, Nunito_800ExtraBold });
+  const isOnboarded = useStore(stores.settings, (settings) => settings.onboarded);
+  const isReady = useStore(isLoaded) && (hasFonts || fontError !== null);
+
+  useEffect(() => {
+    if (isReady) hideSplash();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView style={styles.app}>
+      <StatusBar style="light" />
+      <ConfirmProvider>
+        <Stack screenOptions={{ headerShown: false, contentStyle: styles.app }}>
+          <Stack.Protected guard={isOnboarded}>
+            <Stack.Screen name="index" />
+          </Stack.Protected>
+          <Stack.Protected guard={!isOnboarded}>
+            <Stack.Screen name="onboarding" />
+          </Stack.Protected>
+        </Stack>
+      </ConfirmProvider>
+      <Toasts />
+      <ConsentSheet />
+      <RingingAlarm />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ app: { flex: 1, backgroundColor: colors.background } });
