@@ -21,11 +21,23 @@ function listenWhileAllowed({ stores, microphone, conversation }: Companion): St
   );
 }
 
-function loadBrainOnWaking({ conversation, brain }: Companion): Stop {
+function loadBrainOnWaking({ conversation, brain, downloads }: Companion): Stop {
+  const stopWatchingFile = downloads.brain.store.subscribe((_, before) => {
+    if (before.state === 'ready') brain.release();
+  });
   const stopWatching = conversation.state.subscribe((now, before) => {
     if (now.phase === 'listening' && before.phase !== 'listening') brain.warmUp();
   });
-  return stopAll(stopWatching, brain.release);
+  return stopAll(stopWatching, stopWatchingFile, brain.release);
+}
+
+// A locked phone would suspend the download.
+function stayAwakeForDownload({ downloads: { brain }, services }: Companion): Stop {
+  return runWhile(
+    [brain.store],
+    () => brain.store.getState().state === 'downloading',
+    services.device.keepScreenAwake,
+  );
 }
 
 /** Everything that runs in the foreground. In the background, none of it does. */
@@ -44,6 +56,7 @@ function beAwake(companion: Companion): Stop {
     celebrate(companion),
     tidyAfterTalk(companion),
     loadBrainOnWaking(companion),
+    stayAwakeForDownload(companion),
   );
 }
 

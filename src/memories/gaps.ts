@@ -2,7 +2,7 @@ import { captured, containing, exactly, startingWith } from '@/lib/phrases';
 import { tidy } from '@/lib/text';
 import { ASKING_FOR } from './readQuestion';
 import { sortOf } from './values';
-import { DETAILS, PUTTING_VERBS, TASTE_VERBS } from './vocabulary';
+import { DETAILS, PUTTING_VERBS, TASTE_VERBS, TRAITS } from './vocabulary';
 import { toSecondPerson } from './wording';
 
 /** Something that the owner asked about, and could teach it. */
@@ -25,6 +25,12 @@ const DOING = /^(what|where) (do|does) (i|my \S+|\S+) (\S+)$/i;
 const CALLED = exactly('what (is|are) * called');
 const PUT_AWAY = exactly(`where (did|do|have) (i|we) (${PUTTING_VERBS}) *`);
 const PARKED = exactly('where [did|have|am] i (park|parked) [my car|the car]');
+
+const OWN_TRAIT = new RegExp(`^(?:what am i|am i) (${TRAITS})`, 'i');
+const OWN_DEED = startingWith(
+  '(when|where|what|who|what time|how much|how many) (did i|does my)',
+  'how old (am i|is my)',
+);
 
 const LEARNABLE_VERB = exactly(`(${TASTE_VERBS}|live|work)`);
 const PERSONAL = startingWith('(i|my|our)');
@@ -66,6 +72,9 @@ export function gapIn(text: string): Gap | undefined {
   const [thing] = captured(PUT_AWAY, question);
   if (thing) return gap(`where I put ${thing}`, `I put ${thing}`);
 
+  const [trait] = captured(OWN_TRAIT, question);
+  if (trait) return gap('that', `I am ${trait}`);
+
   const [namesake] = captured(CALLED, question);
   if (namesake) return gapAbout('what', 'is', `${namesake}'s name`);
 
@@ -81,6 +90,11 @@ export function gapIn(text: string): Gap | undefined {
 
   const [wh = '', copula = '', subject] = captured(BEING, question);
   return subject ? gapAbout(wh, copula, subject) : undefined;
+}
+
+/** A question about the owner's own life, to which a language model could only invent an answer. */
+export function asksOwnLife(text: string): boolean {
+  return OWN_DEED.test(text);
 }
 
 /** The value in a spoken answer: "it's 4 May" gives "4 May", and "I'll tell you later" nothing. */

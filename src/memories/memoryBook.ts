@@ -3,7 +3,7 @@ import type { Saved } from '@/lib/saved';
 import { fold } from '@/lib/text';
 import { memoriesWithKey } from './find';
 import { MAX_MEMORIES, overlongPart, type Fact, type Memory } from './memory';
-import { profileOf } from './profile';
+import { profileOf, type Profile } from './profile';
 
 export type Outcome =
   | { result: 'refused'; over: 'key' | 'value' | 'count' }
@@ -19,6 +19,15 @@ function supersedes(fact: Fact, earlier: Memory): boolean {
     return (sort === 'place') === (earlierSort === 'place');
   const isSingle = (told: Fact) => told.form === 'named' || told.form === 'state';
   return isSingle(fact) && isSingle(earlier) && sort === earlierSort && sort !== 'other';
+}
+
+/** "Ana does not like roses" after "Ana likes roses", or the other way round. */
+function contradicts(fact: Fact, earlier: Memory): boolean {
+  const [now, before] = [profileOf(fact), profileOf(earlier)];
+  if (now.keyTerms.includes('not') === before.keyTerms.includes('not')) return false;
+  const claimOf = ({ keyTerms, valueTerms }: Profile) =>
+    [...keyTerms, ...valueTerms].filter((term) => term !== 'not').join();
+  return claimOf(now) === claimOf(before);
 }
 
 /** Every change to the memories goes through here. Each resolves only once it is saved. */
@@ -48,7 +57,9 @@ export function createMemoryBook(store: Saved<Memory[]>, newId: () => string) {
     const known = sameKey.find((memory) => fold(memory.value) === fold(fact.value));
     if (known) return { result: 'known', memory: known };
 
-    const outdated = sameKey.find((memory) => supersedes(fact, memory));
+    const outdated =
+      sameKey.find((memory) => supersedes(fact, memory)) ??
+      store.getState().find((memory) => contradicts(fact, memory));
     const outcome = await write(fact, outdated ? [outdated] : []);
     const [earlier] = sameKey;
     const isInDoubt = outcome.result === 'added' && earlier && fact.form !== 'list';

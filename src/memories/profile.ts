@@ -6,9 +6,10 @@ import { keyIdOf, termsOf } from './terms';
 import { isQuoted, sortOf } from './values';
 import { COLOURS, RELATIONS } from './vocabulary';
 
-export const PEOPLE_TERMS = new Set(termsOf(RELATIONS));
+const PEOPLE_TERMS = new Set(termsOf(RELATIONS));
 
 const OWN_LEAD = /^(you|the |$)/;
+const BELONGING = /\b(my|our) \S+/gi;
 const POSSESSIVE = /'s |s' /;
 // A word before one of these says whose it is, even when its apostrophe was not heard.
 const SOMEONES_DETAIL = /\S (name|birthday|age|favou?rite)\b|[^s]s \S/i;
@@ -25,6 +26,7 @@ function describe(fact: Fact) {
     keyTerms,
     leadTerms: termsOf(fact.lead),
     valueTerms: termsOf(fact.value),
+    belongings: termsOf(fact.value.match(BELONGING)?.join(' ') ?? ''),
     /** What the value plainly is, so that "what colour is my car" finds "my car is blue". */
     impliedTerms: [
       ...(sort === 'number' ? ['number'] : []),

@@ -3,10 +3,8 @@ import { tidy } from '@/lib/text';
 import { overlongPart, type Fact } from './memory';
 import { DETERMINER, verbOf } from './terms';
 import { storedValue, withoutOn } from './values';
-import { DETAILS, PLACE_WORDS, PUTTING_VERBS, RELATIONS, TASTE_VERBS } from './vocabulary';
+import { DETAILS, PLACE_WORDS, PUTTING_VERBS, RELATIONS, TASTE_VERBS, TRAITS } from './vocabulary';
 import { leadFor, toSecondPerson } from './wording';
-
-const TRAITS = 'allergic to|intolerant to|afraid of|scared of|fond of|good at|bad at|interested in';
 
 const TO_DO = exactly('to *', 'i (need|have|have got|want) to *', 'i (must|should) *');
 const PUT_AWAY = exactly(`(i|we) [have] [just] (${PUTTING_VERBS}|parked) (my|our|the) *`);
@@ -40,6 +38,8 @@ const SHORT_FORMS: [RegExp, string][] = [
   [/\b(do|does|did|is|are)n'?t\b/i, '$1 not'],
   [/\bcan'?t\b/i, 'can not'],
   [/ (am|is|are) (?:also|now|actually) /i, ' $1 '],
+  [/ (am|is|are) no longer /i, ' $1 not '],
+  [/ any ?more$/i, ''],
   [/^The /, 'the '],
 ];
 

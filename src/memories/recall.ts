@@ -1,6 +1,6 @@
 import { containing } from '@/lib/phrases';
 import type { Memory } from './memory';
-import { isMentionedIn, isTopicOf, PEOPLE_TERMS, profileOf, type Profile } from './profile';
+import { isMentionedIn, isTopicOf, profileOf, type Profile } from './profile';
 import { readQuestion, type Question } from './readQuestion';
 import { PLACE_WORDS } from './vocabulary';
 
@@ -58,10 +58,12 @@ function isAnswer(question: Question, memory: Memory): boolean {
     // "Who is Waffles" asks about the dog, but "who is Einstein" is not about anyone's hero.
     return question.isBackwards && (question.terms.length > 1 || profile.isSomeoneElses);
   }
-  const isLoneWord =
-    question.terms.length === 1 && !question.terms.some((term) => PEOPLE_TERMS.has(term));
-  if (isLoneWord && !question.isParticular && !profile.isSomeoneElses) return false;
-  return namesKey(question, profile);
+  if (profile.isSomeoneElses) return namesKey(question, profile);
+  if (!question.isParticular) return question.terms.length > 1 && namesKey(question, profile);
+  // "I lent my drill to Tom" answers "where is my drill", though its key is "I lent".
+  return (
+    namesKey(question, profile) || question.terms.every((term) => profile.belongings.includes(term))
+  );
 }
 
 function isGuess(question: Question, memory: Memory): boolean {

@@ -15,6 +15,9 @@ export const PUTTING_VERBS = 'put|leave|left|keep|kept|hide|hid|hidden|store|sto
 export const DETAILS =
   'name|birthday|anniversary|age|address|email|number|password|passcode|code|pin|combination|size';
 
+export const TRAITS =
+  'allergic to|intolerant to|afraid of|scared of|fond of|good at|bad at|interested in';
+
 export const TASTE_VERBS = 'like|love|enjoy|adore|prefer|hate|dislike|want|need|collect|speak|owe';
 
 export const OTHER_VERBS =

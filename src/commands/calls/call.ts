@@ -8,13 +8,15 @@ import type { Command } from '../command';
 
 const LONGEST_NAME_WORDS = 4;
 
-const WISH = startingWith(
-  '(i|we) (need|want|have|would like|have got|am going|wish) to',
-  '(i must|i should|i gotta|can i|could i|may i|let us|let me|help me|try to|it is time to|time to)',
+// Whatever leads up to the verb: "I need to", "do me a favour and".
+const WISH =
+  /^.*?\b(to|and|must|should|(can|that) i|us|me) (?=call|phone|ring|dial|make|place|give)/;
+const NOT_ASKING = containing(
+  '(not|never|forgot|tried|had|used|what|when|who|why|how|where|if|later|tomorrow)',
 );
 const CALL = exactly(
-  '(make|place|start|initiate) [a] [phone|telephone] call (to|with) *',
-  '[phone] (call|phone|ring|dial|telephone) [up] *',
+  '[make|place|start|initiate|get|put in] [a] [phone|telephone|quick] call (to|with) *',
+  '[phone] (call|phonecall|phone|ring|dial|telephone) [up] *',
   'give * a [phone] (call|ring)',
   'get * on the (phone|line)',
   '(talk|speak) (to|with) * on the phone',
@@ -27,7 +29,7 @@ const CALL_ANYONE = exactly(
 const AROUND_THE_NAME =
   /^(my|the) | (for me|now|right now|back|up|again|on (the|his|her) \w+|at (home|work))$/g;
 const NOT_A_PERSON = startingWith(
-  '(me|you|us|it|this|that|a|an|off|out|in|of|for|is|number|calls?|history|battery|settings)',
+  '(me|you|us|it|this|that|a|an|phone|someone|off|out|in|of|for|is|number|calls?|history|battery|settings)',
 );
 const A_RIDE = containing('(taxi|cab|uber|lyft)');
 const PHONE_NUMBER = /^\d[\d ]{2,}$/;
@@ -51,7 +53,8 @@ export const call: Command<{ name?: string }> = {
     { group: 'Calls', title: 'Call a contact', examples: ['Call Mum', 'Give Sam Lee a ring'] },
   ],
   match({ plain }) {
-    const request = plain.replace(WISH, '').trim();
+    if (NOT_ASKING.test(plain)) return undefined;
+    const request = plain.replace(WISH, '');
     if (CALL_ANYONE.test(request)) return {};
     const name = captured(CALL, request)[0]?.replace(AROUND_THE_NAME, '');
     const isPerson =

@@ -1,3 +1,4 @@
+import { notesAbout } from '@/chat/notes';
 import { chatPrompt } from '@/chat/prompt';
 import { speakableSentences } from '@/chat/reply';
 import type { Turn } from '@/chat/turn';
@@ -62,7 +63,7 @@ export async function converseOnDevice(
     kind: 'talk',
     said: text,
     reply: '',
-    sourceIds: known.map(({ id }) => id),
+    sourceIds: [...known, ...notesAbout(notes, text)].map(({ id }) => id),
   });
 
   if (brain.state() === 'missing') {

@@ -3,7 +3,7 @@ import { whenSaid, type Command } from '../command';
 
 const LEAVE_IT = exactly(
   '[no|actually|wait] (never mind|nevermind|nothing|forget it|forget about it|leave it)',
-  '[no] (wait|hold on|hang on) [a second|a moment|a minute]',
+  '[no] (wait|pause|hold on|hang on) [a second|a moment|a minute]',
   '[be] (quiet|hush|shush|shh)',
   '(shut up|go away|not you|not now|go to sleep)',
   '[no] that is (all|it|enough)',

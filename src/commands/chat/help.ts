@@ -1,18 +1,26 @@
 import { containing, exactly } from '@/lib/phrases';
 import { whenSaid, type Command } from '../command';
 
-const SUBJECTS = '(things|questions|subjects|topics|tasks|areas|commands|skills|stuff|help)';
+const SUBJECTS =
+  '(things?|questions|subjects|topics|tasks|areas|commands|skills|stuff|information)';
+
+const I_CAN = '(can i|i can|could i|may i|i may|should i|i should|am i able to|am i allowed to)';
+
+const YOU_CAN =
+  '(can you|you can|could you|will you|are you able to|you are able to|you know how to)';
 
 const WHAT_CAN_IT_DO = containing(
-  'what [else|all] (can you|you can|are you able to|you are able to) (do|help|answer|assist)',
-  'what [else|all] (can i|i can|may i|should i|am i able to|am i allowed to) (ask|say)',
-  `${SUBJECTS} [that] (can|could|do|are|will|would) you`,
-  `${SUBJECTS} [that] you (can|know|are|do|have)`,
-  `${SUBJECTS} [that] (can i|i can|may i|i may|am i able to|should i|could i) (ask|say)`,
-  'your (capabilities|abilities|skills|features|functions|commands)',
-  '(what|how) (are you|you are) (capable|good at|good for|useful)',
-  'how (can|do) (i use you|you help|you assist|you work)',
-  'can i ask you (about|anything)',
+  `(what|how) [_] [_] [_] ${YOU_CAN} (do|help|answer|assist|offer|handle|talk)`,
+  `what [_] ${I_CAN} (ask|use you|talk)`,
+  `what [_] ${I_CAN} say [to you] $`,
+  `(what|which|any|me|kinds?|types?|sorts?) [_] [_] [_] ${SUBJECTS} [_] [_] you`,
+  `${SUBJECTS} [_] [_] [_] [_] [_] (ask|asked)`,
+  `(kinds?|types?|sorts?) of (questions?|queries|subjects|topics|commands)`,
+  '(your|list of|voice) (capabilities|abilities|skills|features|functions|commands|expertise)',
+  '(what|how) (are you|you are) (capable|able|good|useful|familiar|knowledgeable|programmed|designed)',
+  'what do you (do|know|know about) $',
+  'how * (use you|you to help|you work|you be of) [me|help|service] $',
+  '(ask you|help me with|help with) [about] anything',
 );
 const HELP = exactly('[i need|show] [some] help [me]', '[show me|open] [the] things to say');
 

@@ -2,7 +2,7 @@ import type { Talk } from '@/conversation/talk';
 import { yesOrNo } from '@/conversation/yesOrNo';
 import { exactly } from '@/lib/phrases';
 import { plainSpeech } from '@/lib/text';
-import { gapIn } from '@/memories/gaps';
+import { asksOwnLife, gapIn } from '@/memories/gaps';
 import type { Command } from '../command';
 import type { CommandContext } from '../context';
 import { answerFromMemory, offerToKeep, offerToLearn } from '../memory/answering';
@@ -26,6 +26,8 @@ export async function answerOpenly(text: string, talk: Talk, context: CommandCon
     await talk.say(fact, 'knowing');
     history.add({ kind: 'fact', said: text, reply: fact, sourceIds: [] });
   } else if (gap) await offerToLearn(gap, talk, context);
+  else if (asksOwnLife(text))
+    await talk.say("I don't know. Ask me to remember it, and next time I will.", 'shy');
   else if (!(await offerToKeep(text, talk, context))) await converse(text, talk, context);
 }
 

@@ -1,20 +1,21 @@
 import { containing, endingWith, exactly } from '@/lib/phrases';
 import { whenSaid, type Command } from '../command';
 
-const AGAIN = '(again|once more|one more time|another time)';
+const AGAIN = '(again|over|once more|one more time|another time)';
 
 const ASKS_AGAIN = containing(
-  `(say|tell me|hear|go over|run) (that|it|this|what you said) [by me|to me] ${AGAIN}`,
-  '(repeat|restate) [over|back|for me] (that|it|yourself|what you|your)',
+  `(say|tell me|ask|ask me|hear|go over|run) (that|it|this|the question|what you said) [by me|to me] ${AGAIN}`,
+  '(repeat|repeating|restate) [over|back|for me] (that|it|yourself|what you|your)',
   '(repeat|restate) the [last] (question|answer|thing|sentence|part|words)',
-
   'i (did not|could not|can not) [quite] (hear|catch|get|understand) (that|you|it|what you)',
   'i missed (that|what you)',
+  'come again',
 );
 const ENDS_ASKING_AGAIN = endingWith(
-  '(what|thing|words) [did|that|was it] you [just|last] (said|say|told me|tell me) [to me] [again|before|just now]',
-  '(that|it) [to be] repeated [for me]',
-  `(say|come|tell me) ${AGAIN}`,
+  '(what|thing|words) [did|that|was it|was that] you [just|last] (said|say|ask|asked|mention|mentioned|told me|tell me) [me|to me] [again|before|just now]',
+  '(that|it) [to be] repeated',
+  `(say|said|tell me|repeat) ${AGAIN}`,
+  '(please|you) repeat',
 );
 const PARDON = exactly(
   '(what|huh|pardon|pardon me|excuse me|sorry|repeat|say what)',

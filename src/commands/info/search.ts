@@ -9,7 +9,6 @@ const SEARCH_FOR = exactly(
   `(search|check|ask|look) [on] ${THE_WEB} [for|about|to see|to find] *`,
   `(search for|search|look up|find|find out|look) * [up] [on] ${THE_WEB}`,
   '[do a] (web|internet|google) search [for|on] *',
-  '(google|search for) *',
 );
 const SEARCH = exactly(`search ${THE_WEB}`, '[do a] web search');
 

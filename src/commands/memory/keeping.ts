@@ -29,6 +29,14 @@ function isInstead(answer: string): boolean | undefined {
   return AS_WELL.test(plainSpeech(answer)) ? false : undefined;
 }
 
+function replacementOf(earlier: Memory, memory: Memory): string {
+  const before =
+    earlier.lead === memory.lead
+      ? `it was ${spokenValue(earlier)}`
+      : `I had that ${clauseFor(earlier)}`;
+  return `${sentenceFor(memory)} Before, ${before}.`;
+}
+
 function allowUndo(
   memory: Memory,
   earlier: Memory | undefined,
@@ -66,10 +74,7 @@ export async function reportOutcome(outcome: Outcome, talk: Talk, context: Comma
       );
     case 'replaced':
       allowUndo(outcome.memory, outcome.earlier, context);
-      return talk.say(
-        `${sentenceFor(outcome.memory)} That replaces ${spokenValue(outcome.earlier)}.`,
-        'remembering',
-      );
+      return talk.say(replacementOf(outcome.earlier, outcome.memory), 'remembering');
     case 'rivals':
       allowUndo(outcome.memory, undefined, context);
       return settleRivals(outcome.memory, outcome.earlier, talk, context);

@@ -5,40 +5,46 @@ import type { Heard } from '../heard';
 const LONGEST_NAME_WORDS = 3;
 
 const ASKS_TO_BE_CALLED = endingWith(
-  '(call|calling) me [by the name|by my name] *',
+  '(call|calling) me [by the name|by my name|is] *',
   '(refer to|referring to|address|speak to|know) me (as|by the name|by) *',
-  '(to be|rather be) (called|known as|addressed as|referred to as) *',
+  '(to be|rather be) (called|known as|addressed as|referred to as) [by] *',
   '(change|set|update|save) my name (to|as) *',
+  '(prefer|like|want) to go by *',
+  'name (i go by|to call me) is *',
 );
 const INTRODUCES = exactly(
   "[hi|hello] my [first] (name is|name's|names) *",
-  'i (go by|am called) [the name] [of] *',
+  "(i go by|i am called|i'?m called) [the name] [of] *",
   '* is my name',
+  "(hi|hello) (i am|i'?m) *",
 );
-const I_AM_NAME =
-  /^(?:[Hh](?:i|ello) )?(?:[Ii] am|[Ii]'?m) (\p{Lu}\p{Ll}+)$|^h(?:i|ello) i(?: am|'?m) (\S+)$/u;
 const WANTS_ANOTHER = containing(
-  '(change|update) (my name|what you call me|the name you|the name that you)',
+  '(change|update) (my name|my nickname|what you call me|the name you|the name that you)',
   '(call|calling) me [by] (something|a different|a new|another|this)',
 );
-const AFTERTHOUGHT = / (from now on|instead|in future|now|going forward)$/i;
+const AFTERTHOUGHT = / (from now on|instead( of .+)?|in future|now|going forward)$/i;
 const NOT_A_NAME = startingWith(
   '(a|an|the|my|your|this|that|it|by|something|anything|what|which|who|how|not|so|very|just)',
-  '(at|in|on|when|if|back|later|tomorrow|tonight|now|again|saved|spelled|listed|as|home|here|\\d.*)',
+  '(at|in|on|when|if|back|later|tomorrow|tonight|now|next|again|saved|spelled|listed|as|home|here|\\d.*)',
 );
 const NOT_TELLING = /^(what|who|why|do|did|is|are|tell me)\b|\b(don't|do not|never|stop|what)\b/i;
 
-const ASKS_OWN_NAME = containing(
-  '(what|know|remember|say|tell me|guess|have) [is|was|what] my [first|full] name',
-  '(think|believe|say) (my name|i am called)',
-  '(what|how) [name] [is it] [do|will|would|are|did] you [usually|going to|like to] (call|calling|refer to|address|know) me',
-  'name [that] [do|have|did] you [have|use|got] [saved|listed|stored] (for|call|to call|to address) (me|my)',
-  'your name for me',
-  'who (am i|i am|do you think i am) [to you] $',
-  'what am i (called|known as|named)',
+const ASKING = containing(
+  '(what|which|how|know|remember|recall|say|tell me|guess|do you|is there)',
 );
+const OWN_NAME = containing(
+  'my [first|full|current|saved] name',
+  '(call|calling|refer to|address|addressing|reference) me [as|by] [what] $',
+  'you (know|have) me [saved|listed|down] (as|by|under) $',
+  'names? [_] [_] [_] [_] [_] (for|call|with|to|about|address|addressing) me',
+  'who (am i|i am|do you think i am) [to you] $',
+  '(am i|i am|i be) (called|known as|named|referred to)',
+);
+const WANTS_IDEAS = containing('(spell|mean|means|good|suggest|change)');
 
-export const asksOwnName = ({ plain }: Heard) => ASKS_OWN_NAME.test(plain);
+export function asksOwnName({ plain }: Heard): boolean {
+  return OWN_NAME.test(plain) && ASKING.test(plain) && !WANTS_IDEAS.test(plain);
+}
 
 export interface Naming {
   /** Undefined when they want another name but have not said which. */
@@ -50,7 +56,7 @@ export interface Naming {
 export function namingIn({ text, plain }: Heard): Naming | undefined {
   const said = text.replaceAll(',', '').replace(AFTERTHOUGHT, '');
   const [requested] = captured(ASKS_TO_BE_CALLED, said);
-  const name = requested ?? captured(INTRODUCES, said)[0] ?? captured(I_AM_NAME, said)[0] ?? '';
+  const name = requested ?? captured(INTRODUCES, said)[0] ?? '';
   const words = name.split(' ');
   if (
     name &&

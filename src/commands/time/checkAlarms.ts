@@ -11,13 +11,16 @@ const ASKS_ABOUT = containing(
   '(show|list|display|check|see|view|read|review|confirm|tell me|status|left|remaining|remains|any)',
   '(do i have|did i|have i|did you|have you|i have set|you have set)',
 );
-const IS_IT_SET = startingWith('(is|are|has|was|will)');
-const DEFINITION = startingWith('what (is|does) (a|an)');
-const TIME_LEFT = exactly(
-  'how (long|much|much time|many minutes|many seconds) [is|are|do i have|have i got] [there] (left|remaining|to go)',
-  'how much (longer|more time) [is left|do i have|to go]',
-  '[what is] [the] (time left|time remaining|remaining time)',
-  'is anything (counting down|set|running)',
+const IS_IT_SET = startingWith(
+  '(is|are|has|was|will|next|all|active|current|upcoming|report)',
+  '[my] (alarms|timers)',
+);
+const NOT_CHECKING = startingWith('what (is|does) (a|an)', '(set|start|create|make)');
+const TIME_LEFT = containing(
+  'how (long|much time|many minutes|many seconds) [_] [_] [_] [_] (left|remaining|remains)',
+  'how much (longer|more|more time|is left) [is left|is there|do i have|to go] $',
+  '(time left|time remaining|remaining time|minutes left)',
+  'is anything (counting down|set|running) $',
 );
 
 export const checkAlarms: Command<{ text: string }> = {
@@ -31,7 +34,7 @@ export const checkAlarms: Command<{ text: string }> = {
   ],
   match({ text, plain }) {
     const asks = ALARM_OR_TIMER.test(plain) && (ASKS_ABOUT.test(plain) || IS_IT_SET.test(plain));
-    return (asks && !DEFINITION.test(plain)) || TIME_LEFT.test(plain) ? { text } : undefined;
+    return (asks && !NOT_CHECKING.test(plain)) || TIME_LEFT.test(plain) ? { text } : undefined;
   },
   async run({ text }, talk, { stores }) {
     const all = stores.alarms.getState();

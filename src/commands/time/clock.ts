@@ -1,33 +1,36 @@
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
-import { daysMeant } from '@/alarms/readTime';
+import { daysMeant, WEEKDAYS } from '@/alarms/readTime';
 import { withDigits } from '@/lib/numbers';
 import { captured, containing, exactly } from '@/lib/phrases';
 import { spokenTime } from '@/lib/time';
 import { timeIn } from '@/lookup/cities/localTime';
 import type { Command } from '../command';
 
-const TELL_ME = '(what is|what will be|tell me|know|have|got|give me|check|say|need)';
+const TELL_ME = '(what is|what will be|me|know|have|have you|got|check|say|need|want|look up|find)';
 const DAY = '(date|day|day of the week|day of the month|month|year)';
 
 const ASKS_TIME = containing(
-  'what time [now|of day] (is it|it is|do you have|have you got)',
-  `${TELL_ME} the [exact|present] time $`,
-  `${TELL_ME} the [exact|present] time (now|right now|today|in|at the moment|currently|here|and date)`,
+  'what time [now|of day] (is it|it is|do you have|have you got|would it be)',
+  `${TELL_ME} [the] [exact|present] time (now|right now|today|in|at the moment|currently|here|and date)`,
+  `${TELL_ME} the [exact|present] (time|hour) $`,
   'what the time is',
-  '(current|local) time',
+  '(current|local) [_] time',
+  'time * (time zone|timezone)',
 );
 const BARE_TIME = exactly('[the] time [now|check|right now]', '[the] time [now] in *');
 const ASKS_DATE = containing(
-  `(what|which) ${DAY} (is it|it is|is today|is this|are we|will it be|it will be|was it|is tomorrow|was yesterday)`,
-  '(todays|tomorrows|yesterdays|current) [full] (date|day)',
-  `${TELL_ME} the [full] ${DAY} $`,
-  `${TELL_ME} the [full] ${DAY} [for|in|going to be] (today|tomorrow|now|right now|\\d+)`,
+  `(what|which) ${DAY} (is it|it is|is this|are we|will it be|it will be|was it|do we have)`,
+  `(what|which) ${DAY} [is|was|will] (today|tomorrow|yesterday)`,
+  '(todays?|tomorrows?|yesterdays|current) [full|is what] (date|day)',
+  `${TELL_ME} the [full] ${DAY} [and day|and time|and date] $`,
+  `${TELL_ME} [the] [full] ${DAY} [and day|and time] [of|for|in|going to be] (today|tomorrow|now|right now|\\d+)`,
   'what (the date|today|tomorrow) (is|will be)',
-  'what will the date be',
+  'what will the (date|day) be',
+  `is (it|today) (${WEEKDAYS.join('|')})`,
 );
 const BARE_DATE = exactly('[the] date [today|tomorrow]', 'what is (today|tomorrow)');
-const DAY_OF = containing(`(what|which) ${DAY} (is|does|will)`);
+const DAY_OF = containing(`(what|which) [is|will be] [the] ${DAY}`);
 const PLACE = exactly('in * what *', '* (in|for|on) [the] *');
 const RIGHT_NOW = / (right now|now|currently|today|at the moment|here|for me)\b/g;
 const DAYS_AWAY = /(\d+) (day|week)s?( ago)?/;

@@ -8,18 +8,18 @@ import type { Command } from '../command';
 import { askDuration, TIMER_LIMITS } from './scheduling';
 
 const MORE = containing('(add|extend|increase|lengthen|longer|more|extra|additional|another|plus)');
-const TO_A_TIMER = containing(
-  '(to|on|onto) [_] [_] [_] (timer|countdown)',
-  '(extend|increase|lengthen) * (timer|countdown)',
-  '(extend|increase) timer',
-  'timer * longer',
-  'timer longer',
+const TIMER = containing('(timers?|countdown)');
+const NEW_TIMER = containing(
+  '(a|an|another|new|add) [_] timer',
+  '(a|an|another|new) _ (second|minute|hour) timer',
 );
-const ONLY_MORE = exactly(
-  '(add|give me|give it|i need|extend|extend it) [on] [another|an|by] [more] [time] [to it|to that|to the time|to my time]',
-  '[another]',
+const ADDING = containing('(add|extend|increase)');
+const ONLY_A_LENGTH = exactly('[give me|give it|i need] [another|an]');
+const SOMETHING_ELSE = containing(
+  'how (much|many|long)',
+  '(calendar|meeting|list|reminder)',
+  'an alarm',
 );
-const ASKS_HOW_MUCH = containing('how (much|many|long)');
 const TARGET = / (?:on to|onto|to|on) /i;
 
 export const extendTimer: Command<{ seconds?: number; which: string }> = {
@@ -32,14 +32,12 @@ export const extendTimer: Command<{ seconds?: number; which: string }> = {
     },
   ],
   match({ text, plain }) {
-    if (!MORE.test(plain) || ASKS_HOW_MUCH.test(plain)) return undefined;
+    if (!MORE.test(plain) || NEW_TIMER.test(plain) || SOMETHING_ELSE.test(plain)) return undefined;
     const [amount = '', target] = text.split(TARGET);
     const seconds = readDuration(amount);
-    const isBare =
-      ONLY_MORE.test(withoutDuration(text)) && (seconds !== undefined || plain.includes('time'));
-    return isBare || TO_A_TIMER.test(plain)
-      ? { seconds, which: target ?? withoutDuration(text) }
-      : undefined;
+    const rest = withoutDuration(text);
+    const addsTime = seconds !== undefined && (ADDING.test(plain) || ONLY_A_LENGTH.test(rest));
+    return addsTime || TIMER.test(plain) ? { seconds, which: target ?? rest } : undefined;
   },
   async run({ seconds: said, which }, talk, { stores, alarmClock }) {
     const extendable = stores.alarms

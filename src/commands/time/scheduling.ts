@@ -9,7 +9,8 @@ export const ALARM =
 export const ALARM_OR_TIMER = new RegExp(`${ALARM.source}|\\b(timers?|countdowns?|reminders?)\\b`);
 /** Talk about an alarm that asks for nothing: "my alarm didn't stop", "don't set a timer". */
 export const MERELY_MENTIONS = startingWith(
-  '(why|who|where|how|what|did|is|remind me)',
+  '(why|who|where|what|did|is|remind me)',
+  'how (do|can) i (cancel|stop|delete|remove|turn)',
   'do not (set|start|cancel|stop|delete|remove|turn)',
   'i (hate|love|like|slept|missed|forgot|bought|heard|had|was|did|could|never|always)',
   '(my|the) (alarm|timer) (did|was|went|woke|is|broke|would)',

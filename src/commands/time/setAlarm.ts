@@ -11,9 +11,9 @@ import { ALARM, MERELY_MENTIONS, schedule } from './scheduling';
 
 const WAKE_ME = containing(
   '(wake|alert) me',
-  'get me up',
+  '(get me up|be woken)',
   'wake up call',
-  '(need|have|want) to (wake|get|be) up (at|by)',
+  '(need to|have to|want to|help me) (wake|get|be) up (at|by)',
 );
 const REMINDER = endingWith('remind me *', '(set|create|add|make|need) [me] [a] reminder *');
 const ASKS_FOR_A_FACT = startingWith('(what|when|where|who|how|why|which|again|of my|my)');

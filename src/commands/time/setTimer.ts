@@ -8,7 +8,7 @@ import { capitalise } from '@/lib/text';
 import type { Command } from '../command';
 import { askDuration, MERELY_MENTIONS, schedule, TIMER_LIMITS } from './scheduling';
 
-const TIMER = containing('(timer|countdown)', '(count|counting) down');
+const TIMER = containing('(timer|countdown)', '(count|counting) down', '(start|begin) timing');
 const WITH_A_LENGTH = startingWith(
   '(time|set|start|count)',
   '(tell me|let me know) (when|in|after)',

@@ -5,8 +5,16 @@ import { containing, startingWith } from '@/lib/phrases';
 import type { Command } from '../command';
 import { TIMER_LIMITS } from './scheduling';
 
-const SNOOZE = containing('(snooze|snoozing)', 'let me sleep');
-const NOT_ASKING = startingWith('(cancel|stop|disable|turn off|do not|no|what|define)');
+const SNOOZE = containing(
+  '(snooze|snoozed|snoozing)',
+  'let me sleep',
+  '(alarm|ring|wake me|wake me up) again in',
+  '(stop|silence|quiet|hold|delay|postpone|turn off) [the|my|this] [alarm] (for|by) [another] _ (minutes|mins)',
+);
+const NOT_ASKING = startingWith(
+  '(do not|no|what|define)',
+  '(cancel|stop|disable|turn off) [the] snooze',
+);
 
 export const snooze: Command<{ seconds: number }> = {
   kind: 'snooze',

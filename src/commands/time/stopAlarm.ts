@@ -7,10 +7,11 @@ import { choose } from '../choose';
 import { ALARM_OR_TIMER, MERELY_MENTIONS } from './scheduling';
 
 const BARE_STOP =
-  /^((wait|no|ok) )?((stop|cancel|enough|dismiss|silence|turn (it )?off) ?)+( ?(it|that|now|right now|ringing))*$/;
+  /^((wait|no) )?((stop|cancel|enough|dismiss|silence|turn (it )?off) ?)+(it|that|now)?$/;
 const CANCELS = containing(
   '(cancel|delete|remove|stop|clear|erase|disable|dismiss|deactivate|discontinue|eliminate)',
-  '(end|kill|silence|mute|quiet|skip|forget|scrap|quit|discard|terminate|unset|get rid of)',
+  '(end|halt|close|kill|silence|mute|quiet|skip|forget|scrap|quit|discard|terminate|unset|get rid of)',
+  '(cut|block|drop|ditch|abort|throw out|do away with)',
   '(turn|switch|shut|take) [_] [_] [_] [_] (off|down)',
   '(do not|no longer) (need|want)',
   'no (need|more|alarms?|timers?)',
