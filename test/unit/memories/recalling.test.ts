@@ -1,0 +1,94 @@
+import { expect, test } from 'vitest';
+import { MINUTE_MS } from '@/lib/time';
+import { openDesk, pass } from '../desk';
+
+test.each([
+  [
+    'my mother’s birthday is 22 April',
+    "when's mum's birthday",
+    "Your mother's birthday is 22 April.",
+  ],
+  [
+    'my mothers birthday is 22 April',
+    'when is my mom’s birthday',
+    'Your mothers birthday is 22 April.',
+  ],
+  ['I parked on level 3', 'where did I park', 'You parked on level 3.'],
+  ['I parked on level 3', "where's my car", 'You parked on level 3.'],
+  [
+    'the batteries are in the hall drawer',
+    'where are the batteries',
+    'The batteries are in the hall drawer.',
+  ],
+  ['Ana likes lilies', 'what does Ana like', 'Ana likes lilies.'],
+  ['Ana likes lilies', 'who likes lilies', 'Ana likes lilies.'],
+  ['Ana likes lilies', 'what do you know about Ana', 'Ana likes lilies.'],
+  ['Ana likes lilies', 'what do you remember', 'Ana likes lilies.'],
+  ['I lent my drill to Tom', 'who has my drill', 'You lent your drill to Tom.'],
+  ['to buy stamps', 'what do I need to do', 'You need to buy stamps.'],
+])('told "%s" and asked "%s", it says "%s"', async (fact, question, answer) => {
+  const desk = await openDesk();
+  expect(await desk.ask(`remember ${fact}`, question)).toBe(answer);
+});
+
+test("with my birthday and my sister's stored, mine is the answer", async () => {
+  const desk = await openDesk();
+  await desk.ask('remember my birthday is 4 May', "remember my sister's birthday is 3 June");
+  expect(await desk.ask('when is my birthday')).toBe('Your birthday is 4 May.');
+});
+
+test.each([
+  ["my sister's birthday is 3 June", 'when is my birthday'],
+  ['my birthday is 4 May', "when is May's birthday"],
+  ["my husband's sister is Bea", "who is my sister's husband"],
+  ['Ben likes Ana', 'what does Ana like'],
+  ['my car is blue', 'where is my car'],
+])('told only "%s", it does not know "%s"', async (fact, question) => {
+  const desk = await openDesk();
+  expect(await desk.ask(`remember ${fact}`, question)).toMatch(/^I don't know/);
+});
+
+test('it asks which when two memories fit', async () => {
+  const desk = await openDesk();
+  await desk.ask('remember my wifi password is acorn', 'remember my email password is walnut');
+  expect(await desk.ask("what's my password")).toBe(
+    'Which one: your wifi password or your email password?',
+  );
+  expect(await desk.answer('the email one')).toBe('Your email password is walnut.');
+});
+
+test('it learns the answer that it did not know', async () => {
+  const desk = await openDesk();
+  await desk.ask('when is my birthday');
+  await desk.answer("it's the fourth of May");
+  expect(desk.facts()).toEqual(['birthday: 4 May']);
+});
+
+test.each(['no thanks', "I'll tell you later", 'who was Marie Curie'])(
+  '"%s" is not learnt as the answer',
+  async (words) => {
+    const desk = await openDesk();
+    await desk.ask('when is my birthday');
+    await desk.answer(words);
+    expect(desk.facts()).toEqual([]);
+  },
+);
+
+test('a stored word does not hijack a question about the world', async () => {
+  const desk = await openDesk();
+  expect(await desk.ask('remember I live in Paris', 'where is Paris')).toMatch(/France/);
+});
+
+test("greetings use the owner's name", async () => {
+  const desk = await openDesk();
+  expect(await desk.ask('call me Sam', 'hello')).toMatch(/, Sam!/);
+});
+
+test('a birthday is greeted once that day, across a restart', async () => {
+  const desk = await openDesk();
+  await desk.ask('call me Sam', 'remember my birthday is 7 January');
+  await pass(MINUTE_MS);
+  await desk.restart();
+  await pass(MINUTE_MS);
+  expect(desk.spoken().filter((line) => line === 'Happy birthday, Sam!')).toHaveLength(1);
+});
