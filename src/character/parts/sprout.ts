@@ -24,8 +24,8 @@ function flowerAt(level: number): Drawing | null {
 
 /** Each bond level makes the sprout taller, and adds to its leaves or its flower. */
 export function sproutAt(level: number) {
-  const height = 16 + 4.4 * level;
-  const leafSize = 0.5 + 0.04 * level;
+  const height = 24 + 3.6 * level;
+  const leafSize = 0.6 + 0.03 * level;
   const secondLeafSize = level === 2 ? 0.38 : leafSize - 0.08;
   const topLeaf = level >= 4 ? veinedLeaf : leaf;
   const fork = -0.3 * height;
