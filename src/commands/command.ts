@@ -1,3 +1,4 @@
+import type { ExpressionTag } from '@/character/tags';
 import type { Talk } from '@/conversation/talk';
 import type { CommandContext } from './context';
 import type { Heard } from './heard';
@@ -8,6 +9,7 @@ export const GROUPS = ['Chat', 'Memory', 'Time', 'Info', 'Play', 'Camera', 'Call
 export interface Help {
   group: (typeof GROUPS)[number];
   title: string;
+  face: ExpressionTag;
   examples: string[];
   /** Puts the row at the top of its group. */
   isMain?: boolean;

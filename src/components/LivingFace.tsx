@@ -1,16 +1,15 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { levelFor } from '@/character/bond';
 import { expressionsTagged } from '@/character/expressions';
 import type { ExpressionTag } from '@/character/tags';
 import type { Point } from '@/senses/touch';
 import { AnimatedFace } from './face/AnimatedFace';
+import type { Gaze } from './face/life';
 import { useLipSync } from './motion/useLipSync';
 import { useCompanion } from './useCompanion';
 import { useSize } from './useSize';
-
-export type Gaze = SharedValue<Point | null>;
 
 interface Props {
   /** While false, nothing moves. */

@@ -8,6 +8,7 @@ import { colors, sizes, space } from './theme/tokens';
 
 export interface RowProps extends AccessibilityProps {
   icon?: LucideIcon;
+  leading?: ReactNode;
   /** Small words above the title. */
   overline?: string;
   title: string;
@@ -19,6 +20,7 @@ export interface RowProps extends AccessibilityProps {
 
 export function Row({
   icon,
+  leading = icon && <IconTile icon={icon} />,
   overline,
   title,
   titleLines,
@@ -29,7 +31,7 @@ export function Row({
 }: RowProps) {
   const content = (
     <>
-      {icon && <IconTile icon={icon} />}
+      {leading}
       <View style={styles.words}>
         {overline && (
           <Text type="caption" color="softText">

@@ -5,7 +5,7 @@ import { plainSpeech } from '@/lib/text';
 import { PLACE_WORDS } from './vocabulary';
 
 const QUOTED_KEY = endingWith(
-  '(name|nickname|username|password|motto|quote|saying|song|film|movie|book|band|show|game)',
+  '(name|nickname|username|password|passphrase|email|motto|quote|saying|song|film|movie|book|band|show|game)',
 );
 const PLACE = startingWith(`[parked|kept|hidden] (${PLACE_WORDS})`);
 const DAY = containing(

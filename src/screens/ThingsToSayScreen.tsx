@@ -1,18 +1,12 @@
 import { router } from 'expo-router';
-import Bookmark from 'lucide-react-native/icons/bookmark';
-import Camera from 'lucide-react-native/icons/camera';
-import Gamepad from 'lucide-react-native/icons/gamepad-2';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Phone from 'lucide-react-native/icons/phone';
 import Play from 'lucide-react-native/icons/play';
 import Settings from 'lucide-react-native/icons/settings';
-import Timer from 'lucide-react-native/icons/timer';
 import { useState } from 'react';
 import { GROUPS, type Help } from '@/commands/command';
 import { commands } from '@/commands/commands';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { StillFace } from '@/components/face/StillFace';
 import { FoldingRow } from '@/components/FoldingRow';
 import { Header } from '@/components/Header';
 import { Phrase } from '@/components/Phrase';
@@ -21,16 +15,6 @@ import { Screen, ScreenBody } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useCompanion } from '@/components/useCompanion';
 import { WAKE_PHRASE } from '@/conversation/wakePhrase';
-
-const GROUP_ICONS = {
-  Chat: MessageCircle,
-  Memory: Bookmark,
-  Time: Timer,
-  Info: Lightbulb,
-  Play: Gamepad,
-  Camera,
-  Calls: Phone,
-};
 
 const rows = commands
   .flatMap((command) => command.help)
@@ -49,7 +33,7 @@ export function ThingsToSayScreen() {
     <Screen>
       <Header title="Things to Say" />
       <ScreenBody>
-        <Text color="softText">Start with “{WAKE_PHRASE}”, then use your own words.</Text>
+        <Text color="softText">Start with “{WAKE_PHRASE}”. Your own words work too.</Text>
         <Card>
           <LinkRow
             icon={Settings}
@@ -65,7 +49,7 @@ export function ThingsToSayScreen() {
               .map((row) => (
                 <FoldingRow
                   key={row.title}
-                  icon={GROUP_ICONS[group]}
+                  leading={<StillFace tag={row.face} level={1} width={52} />}
                   title={row.title}
                   isOpen={row === openRow}
                   onToggle={() => setOpenRow(row === openRow ? undefined : row)}

@@ -50,7 +50,12 @@ async function findContact(name: string, talk: Talk, { permissions, phoneBook }:
 export const call: Command<{ name?: string }> = {
   kind: 'call',
   help: [
-    { group: 'Calls', title: 'Call a contact', examples: ['Call Mum', 'Give Sam Lee a ring'] },
+    {
+      group: 'Calls',
+      title: 'Call a contact',
+      face: 'calling',
+      examples: ['Call Mum', 'Give Sam Lee a ring'],
+    },
   ],
   match({ plain }) {
     if (NOT_ASKING.test(plain)) return undefined;

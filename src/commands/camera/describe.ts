@@ -16,6 +16,7 @@ export const describe: Command = {
     {
       group: 'Camera',
       title: 'Identify an object (subscription)',
+      face: 'confused',
       examples: ['What is this?', 'What am I holding?'],
     },
   ],

@@ -16,6 +16,7 @@ export const photo: Command = {
     {
       group: 'Camera',
       title: 'Take a photo',
+      face: 'posing',
       isMain: true,
       examples: ['Take a photo', "Let's take a selfie"],
       canStart: true,

@@ -13,7 +13,12 @@ const LEAVE_IT = exactly(
 export const dismiss: Command = {
   kind: 'dismiss',
   help: [
-    { group: 'Chat', title: 'Make it stop', examples: ['Stop talking', 'Never mind', 'Be quiet'] },
+    {
+      group: 'Chat',
+      title: 'Make it stop',
+      face: 'whispering',
+      examples: ['Stop talking', 'Never mind', 'Be quiet'],
+    },
   ],
   match: whenSaid(LEAVE_IT),
   async run(_, talk) {

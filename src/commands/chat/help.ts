@@ -26,7 +26,14 @@ const HELP = exactly('[i need|show] [some] help [me]', '[show me|open] [the] thi
 
 export const help: Command = {
   kind: 'help',
-  help: [{ group: 'Chat', title: 'See this list', examples: ['What can you do?', 'Help'] }],
+  help: [
+    {
+      group: 'Chat',
+      title: 'See this list',
+      face: 'curious',
+      examples: ['What can you do?', 'Help'],
+    },
+  ],
   match: whenSaid(WHAT_CAN_IT_DO, HELP),
   async run(_, talk, { goTo }) {
     goTo('/things-to-say');

@@ -16,10 +16,16 @@ const PLACES = new Map<string, Place>([
 export const open: Command<{ place: Place }> = {
   kind: 'open',
   help: [
-    { group: 'Chat', title: 'Open a screen', examples: ['Open Settings', 'Show my memories'] },
+    {
+      group: 'Chat',
+      title: 'Open a screen',
+      face: 'happy',
+      examples: ['Open Settings', 'Show my memories'],
+    },
     {
       group: 'Camera',
       title: 'See your photos',
+      face: 'cheeky',
       examples: ['Show me my photos', 'Open the gallery'],
     },
   ],

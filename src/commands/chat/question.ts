@@ -37,18 +37,21 @@ export const question: Command<{ text: string }> = {
     {
       group: 'Chat',
       title: 'Talk about anything',
+      face: 'talking',
       isMain: true,
       examples: ["I'm planning a trip to Lisbon", 'What should I cook tonight?'],
     },
     {
       group: 'Memory',
       title: 'Ask for it back',
+      face: 'thinking',
       isMain: true,
       examples: ['When is my birthday?', 'Where did I park?', 'What does Ana like?'],
     },
     {
       group: 'Info',
       title: 'Look something up',
+      face: 'knowing',
       isMain: true,
       examples: [
         'Who was Marie Curie?',
@@ -59,6 +62,7 @@ export const question: Command<{ text: string }> = {
     {
       group: 'Info',
       title: 'Sums and units',
+      face: 'thinking',
       isMain: true,
       examples: ["What's 15% of 80?", 'How many feet are in a mile?'],
     },

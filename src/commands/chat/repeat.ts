@@ -30,6 +30,7 @@ export const repeat: Command = {
     {
       group: 'Chat',
       title: 'Hear it again',
+      face: 'listening',
       examples: ['Say that again', 'Sorry, what did you say?'],
     },
   ],

@@ -19,6 +19,7 @@ export const resumeTopic: Command<{ topic?: string }> = {
     {
       group: 'Chat',
       title: 'Pick up a topic',
+      face: 'thinking',
       examples: ['What were we talking about?', "Let's go back to my trip"],
     },
   ],

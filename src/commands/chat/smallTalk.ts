@@ -12,12 +12,14 @@ export const smallTalk: Command<{ topic: Topic }> = {
     {
       group: 'Chat',
       title: 'Say hello',
+      face: 'greeting',
       isMain: true,
       examples: ['Good morning', 'How are you?', 'Who are you?', 'Good night'],
     },
     {
       group: 'Play',
       title: 'Hear a joke',
+      face: 'laughing',
       examples: ['Tell me a joke', 'Make me laugh'],
       canStart: true,
     },

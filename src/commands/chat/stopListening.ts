@@ -14,6 +14,7 @@ export const stopListening: Command = {
     {
       group: 'Chat',
       title: 'Switch the microphone off',
+      face: 'rest:sleepy',
       examples: ['Stop listening', 'Turn off the microphone'],
     },
   ],

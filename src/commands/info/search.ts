@@ -18,6 +18,7 @@ export const search: Command<{ query?: string }> = {
     {
       group: 'Info',
       title: 'Search the web (subscription)',
+      face: 'amazed',
       examples: ['Search the web for the next full moon', 'Look up train times online'],
     },
   ],

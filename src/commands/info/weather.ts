@@ -36,6 +36,7 @@ export const weather: Command<WeatherRequest> = {
     {
       group: 'Info',
       title: 'Check the weather',
+      face: 'weather:rain',
       isMain: true,
       examples: ["What's the weather like?", 'Is it raining in Bergen?'],
     },

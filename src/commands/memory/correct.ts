@@ -23,6 +23,7 @@ export const correct: Command<{ text: string; correction: string }> = {
     {
       group: 'Memory',
       title: 'Correct what it just saved',
+      face: 'shy',
       examples: ["No, it's 5 May", 'I meant level 4'],
     },
   ],

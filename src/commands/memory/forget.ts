@@ -32,6 +32,7 @@ export const forget: Command<{ topic: string }> = {
     {
       group: 'Memory',
       title: 'Forget something',
+      face: 'goodbye',
       isMain: true,
       examples: ['Forget my locker number', 'Forget where I parked'],
     },

@@ -33,6 +33,7 @@ export const recall: Command<Details> = {
     {
       group: 'Memory',
       title: 'Hear what it knows',
+      face: 'proud',
       isMain: true,
       examples: ['What do you remember?', 'What do you know about Ana?', "What's my name?"],
     },

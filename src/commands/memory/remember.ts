@@ -48,6 +48,7 @@ export const remember: Command<{ statement?: string; naming?: Naming }> = {
     {
       group: 'Memory',
       title: 'Remember something',
+      face: 'remembering',
       isMain: true,
       examples: [
         'Remember my birthday is 4 May',

@@ -9,7 +9,14 @@ const UNDO = exactly(
 export const undo: Command = {
   kind: 'undo',
   keepsThread: true,
-  help: [{ group: 'Memory', title: 'Take it back', examples: ['Undo that', 'Scratch that'] }],
+  help: [
+    {
+      group: 'Memory',
+      title: 'Take it back',
+      face: 'surprised',
+      examples: ['Undo that', 'Scratch that'],
+    },
+  ],
   match: whenSaid(UNDO),
   async run(_, talk, { thread }) {
     const change = thread.undo;

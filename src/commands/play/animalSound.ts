@@ -51,6 +51,7 @@ export const animalSound: Command<{ name: string }> = {
     {
       group: 'Play',
       title: 'Animal sounds',
+      face: 'animal:cow',
       examples: ['Make an animal sound', 'What does a cow say?', 'Bark like a dog'],
       canStart: true,
     },

@@ -41,9 +41,27 @@ const ANY_GAME = exactly(
 export const game: Command<{ choices: Game[] }> = {
   kind: 'game',
   help: [
-    { group: 'Play', title: 'Trivia', examples: ["Let's play trivia", 'Quiz me'], canStart: true },
-    { group: 'Play', title: 'Dodger', examples: ["Let's play Dodger"], canStart: true },
-    { group: 'Play', title: 'Bricks', examples: ["Let's play Bricks"], canStart: true },
+    {
+      group: 'Play',
+      title: 'Trivia',
+      face: 'trivia:asking',
+      examples: ["Let's play trivia", 'Quiz me'],
+      canStart: true,
+    },
+    {
+      group: 'Play',
+      title: 'Dodger',
+      face: 'game:playing',
+      examples: ["Let's play Dodger"],
+      canStart: true,
+    },
+    {
+      group: 'Play',
+      title: 'Bricks',
+      face: 'game:ready',
+      examples: ["Let's play Bricks"],
+      canStart: true,
+    },
   ],
   match({ plain }) {
     const choices = ANY_GAME.test(plain)

@@ -18,6 +18,7 @@ export const story: Command<{ request: string }> = {
     {
       group: 'Play',
       title: 'Hear a story',
+      face: 'loving',
       isMain: true,
       examples: ['Tell me a story', 'Tell me a story about a dragon', 'Read me a bedtime story'],
       canStart: true,

@@ -29,6 +29,7 @@ export const checkAlarms: Command<{ text: string }> = {
     {
       group: 'Time',
       title: 'Check what is set',
+      face: 'curious',
       examples: ['How long is left?', 'What alarms do I have?'],
     },
   ],

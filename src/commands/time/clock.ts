@@ -55,6 +55,7 @@ export const clock: Command<{ days?: number; place?: string }> = {
     {
       group: 'Time',
       title: 'Time and date',
+      face: 'talking',
       examples: ['What time is it?', "What's the date?", 'What time is it in Tokyo?'],
     },
   ],

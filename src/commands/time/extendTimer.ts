@@ -28,6 +28,7 @@ export const extendTimer: Command<{ seconds?: number; which: string }> = {
     {
       group: 'Time',
       title: 'Add time',
+      face: 'determined',
       examples: ['Add 2 minutes', 'Add a minute to the tea timer'],
     },
   ],

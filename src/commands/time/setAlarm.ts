@@ -41,12 +41,14 @@ export const setAlarm: Command<{ time: string; label: string; repeats: boolean }
     {
       group: 'Time',
       title: 'Set an alarm',
+      face: 'alarm:ringing',
       isMain: true,
       examples: ['Wake me at half past six', 'Set an alarm for 7:45 pm'],
     },
     {
       group: 'Time',
       title: 'Get a reminder',
+      face: 'sound:doorbell',
       isMain: true,
       examples: ['Remind me to stretch at 4', 'Remind me in an hour to call Sam'],
     },

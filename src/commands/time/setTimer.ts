@@ -20,6 +20,7 @@ export const setTimer: Command<{ seconds?: number; label: string }> = {
     {
       group: 'Time',
       title: 'Set a timer',
+      face: 'alarm:set',
       isMain: true,
       examples: ['Set a timer for 10 minutes', 'A tea timer for 3 minutes'],
     },

@@ -18,7 +18,14 @@ const NOT_ASKING = startingWith(
 
 export const snooze: Command<{ seconds: number }> = {
   kind: 'snooze',
-  help: [{ group: 'Time', title: 'Snooze', examples: ['Snooze', 'Snooze for 10 minutes'] }],
+  help: [
+    {
+      group: 'Time',
+      title: 'Snooze',
+      face: 'alarm:snoozed',
+      examples: ['Snooze', 'Snooze for 10 minutes'],
+    },
+  ],
   match({ text, plain }) {
     if (!SNOOZE.test(plain) || NOT_ASKING.test(plain)) return undefined;
     return { seconds: readDuration(text) ?? readDuration(`${text} minutes`) ?? SNOOZE_S };

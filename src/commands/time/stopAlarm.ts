@@ -27,6 +27,7 @@ export const stopAlarm: Command<{ which?: string; isAll: boolean }> = {
     {
       group: 'Time',
       title: 'Stop or cancel',
+      face: 'whispering',
       examples: ['Stop', 'Cancel the tea timer', 'Cancel all my alarms'],
     },
   ],

@@ -26,9 +26,9 @@ export function FaceScreen() {
 
   return (
     <View onLayout={onLayout} style={styles.screen}>
-      <TouchSurface width={width} height={height} gaze={gaze} />
       <Animated.View style={[styles.layer, deskStyle]}>
         <SafeAreaView style={styles.layer}>
+          <TouchSurface width={width} height={height} gaze={gaze} />
           <View style={styles.top}>
             <CountdownChips isTicking={isOnStage} />
             <IconButton
@@ -53,7 +53,7 @@ export function FaceScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden', userSelect: 'none' },
-  layer: { flex: 1, pointerEvents: 'box-none' },
+  layer: { flex: 1 },
   top: {
     zIndex: 1,
     flexDirection: 'row',

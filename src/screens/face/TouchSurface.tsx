@@ -6,7 +6,7 @@ import {
   type AccessibilityActionEvent,
   type GestureResponderEvent,
 } from 'react-native';
-import type { Gaze } from '@/components/LivingFace';
+import type { Gaze } from '@/components/face/life';
 import { useCompanion } from '@/components/useCompanion';
 import { createTouchReader, isInCorner, type Point, type Touch } from '@/senses/touch';
 

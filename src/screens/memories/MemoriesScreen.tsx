@@ -20,6 +20,7 @@ import { WAKE_PHRASE } from '@/conversation/wakePhrase';
 import { capitalise, counted } from '@/lib/text';
 import { searchMemories } from '@/memories/find';
 import type { Memory } from '@/memories/memory';
+import { isQuoted } from '@/memories/values';
 import { iconFor } from './iconFor';
 import { listItems, type MemoryItem } from './listItems';
 
@@ -102,7 +103,7 @@ function MemoryRow({ memory, heading, isLast, when }: MemoryItem) {
         <LinkRow
           icon={iconFor(memory)}
           overline={capitalise(memory.key)}
-          title={memory.value}
+          title={isQuoted(memory.key) ? memory.value : capitalise(memory.value)}
           titleLines={2}
           trailing={
             when && (

@@ -13,6 +13,7 @@ import { colors, radius, sizes, space } from '@/components/theme/tokens';
 import { useCaption } from '@/components/useCaption';
 import { useCompanion } from '@/components/useCompanion';
 
+const BELOW_HEADER = 64;
 const SHOWS_THE_FACE = /^\/($|stories|trivia|games)/;
 
 /** Notices, and the conversation on screens that have no face of their own to show it. */
@@ -49,7 +50,13 @@ export function Toasts() {
 }
 
 const styles = StyleSheet.create({
-  toasts: { alignItems: 'center', gap: space.sm, padding: space.sm, pointerEvents: 'box-none' },
+  toasts: {
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.sm,
+    paddingTop: BELOW_HEADER,
+    pointerEvents: 'box-none',
+  },
   toast: {
     width: '100%',
     maxWidth: sizes.column,

@@ -43,8 +43,11 @@ export function Options({ question, choice, onChoose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  options: { gap: space.sm },
+  // Two to a row when the phone is on its side.
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   option: {
+    flexGrow: 1,
+    flexBasis: 240,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
