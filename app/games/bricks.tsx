@@ -1,0 +1,3 @@
+import { BricksScreen } from '@/screens/games/BricksScreen';
+
+export default BricksScreen;

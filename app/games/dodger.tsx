@@ -1,0 +1,3 @@
+import { DodgerScreen } from '@/screens/games/DodgerScreen';
+
+export default DodgerScreen;
