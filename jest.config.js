@@ -17,11 +17,12 @@ function project(platform) {
       '\\.tflite$': 'jest-expo/src/preset/assetFileTransformer',
     },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace('.pnpm|', '.pnpm|@shopify|'),
+      pattern.replace('.pnpm|', '.pnpm|@gorhom|@shopify|'),
     ),
     moduleNameMapper: {
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
       '^convert$': '<rootDir>/node_modules/convert/dist/index.cjs',
     },
   };

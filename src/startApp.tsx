@@ -4,8 +4,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { Fragment, type ComponentType, type ReactNode } from 'react';
 import { CompanionProvider } from '@/components/CompanionProvider';
 import type { Services } from '@/services';
-
-const routes = require.context('../app');
+import { routes } from './routes';
 
 /** Starts the app on the services that an entry hands in, inside that entry's frame. */
 export function startApp(

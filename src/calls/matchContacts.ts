@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { fold, wordsOf } from '@/lib/text';
+import { wordsOf } from '@/lib/text';
 import type { Contact } from '@/services/phoneBook';
 
 const SAME_PERSON = [
@@ -19,7 +19,7 @@ export function spokenName(contact: Contact): string {
 // Most names need no folding, and a phone book holds thousands.
 function partsOf({ name, nickname = '' }: Contact): string[] {
   const names = `${name} ${nickname}`.toLowerCase();
-  return ONLY_PLAIN_LETTERS.test(names) ? names.trim().split(' ') : wordsOf(fold(names));
+  return ONLY_PLAIN_LETTERS.test(names) ? names.trim().split(' ') : wordsOf(names);
 }
 
 /** The contacts with that name or nickname; failing that, those whose name sounds nearly like it. */

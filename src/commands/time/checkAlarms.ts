@@ -1,6 +1,6 @@
 import { alarmsMeant } from '@/alarms/alarmsMeant';
 import { statusOf } from '@/alarms/wording';
-import { containing, exactly, startingWith } from '@/lib/phrases';
+import { containing, startingWith } from '@/lib/phrases';
 import type { Command } from '../command';
 import { ALARM_OR_TIMER } from './scheduling';
 

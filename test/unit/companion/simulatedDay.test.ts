@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 import { createQuiz } from '@/companion/quiz';
 import { createStorytelling } from '@/companion/storytelling';

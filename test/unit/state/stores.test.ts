@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { SaveError } from '@/lib/saved';
 import { MAX_KEY_LENGTH, MAX_MEMORIES, MAX_VALUE_LENGTH } from '@/memories/memory';

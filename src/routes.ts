@@ -1,0 +1,2 @@
+/** The files in app/, gathered by Metro. */
+export const routes = require.context('../app');
