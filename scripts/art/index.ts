@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 
 import { chromium, type Browser } from '@playwright/test';
 
+import { chromiumPath } from '../preview';
 import { ICONS } from './icons';
 import { sheetPage } from './sheet';
 
@@ -20,8 +21,7 @@ async function save(browser: Browser, file: string, { page, width, finish }: Art
 }
 
 async function main() {
-  const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath: chromiumPath() });
   try {
     for (const icon of ICONS) await save(browser, `assets/images/${icon.name}.png`, icon);
     const sheet = { page: sheetPage(), width: SHEET_WIDTH, finish: FEW_COLOURS };

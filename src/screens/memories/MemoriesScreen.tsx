@@ -72,6 +72,7 @@ function MemoryList({ memories }: { memories: Memory[] }) {
       </View>
       {items.length > 0 ? (
         <FlashList
+          testID="memory-list"
           data={items}
           keyExtractor={({ memory }) => memory.id}
           renderItem={({ item }) => <MemoryRow {...item} />}
