@@ -1,20 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 import { createTimer } from '@/lib/time';
 import type { Voice } from '@/services/voice';
-import { createTalk, type Question } from './createTalk';
 import { createHearing } from './hearing';
 import { createSpeaker } from './speaker';
 import type { Cue, Line, Responder, Scene, Script } from './talk';
-import {
-  FOLLOW_UP_MS,
-  hasStopWord,
-  INTERRUPTIONS_TO_GO_QUIET,
-  SHORT_ANSWER_END_MS,
-  TURN_END_MS,
-  turnEndMs,
-  UNFINISHED_END_MS,
-  WORDS_TO_INTERRUPT,
-} from './turnTaking';
+import { createTurn, type Cause, type Turn } from './turn';
+import * as rules from './turnTaking';
 import { wakePhraseEnd } from './wakePhrase';
 
 export type ConversationState =
@@ -23,19 +14,11 @@ export type ConversationState =
   | { phase: 'thinking' }
   | { phase: 'speaking'; line: Line };
 
-interface Turn {
-  /** A reply to the owner, a passing remark, or a part of the scene with this cue. */
-  cause: 'reply' | 'remark' | Cue;
-  control: AbortController;
-  listensAfter: boolean;
-  question?: Question & { settle(answer: string): void };
-}
-
 /** The state machine of taking turns: waiting, listening, thinking, speaking. */
 export function createConversation(voice: Voice, responder: Responder, canHear: () => boolean) {
   const state = createStore<ConversationState>(() => ({ phase: 'waiting' }));
-  const speaker = createSpeaker(voice);
   const hearing = createHearing();
+  const speaker = createSpeaker(voice, hearing);
   const silence = createTimer();
   let cues: Cue[] = [];
   let turn: Turn | undefined;
@@ -43,71 +26,92 @@ export function createConversation(voice: Voice, responder: Responder, canHear: 
   let interruptions = 0;
 
   const enter = (next: ConversationState) => state.setState(next, true);
+  const show = (line: Line) => enter({ phase: 'speaking', line });
   const heard = () => hearing.words().join(' ');
 
   function onWords(text: string, isFinal: boolean) {
     if (!hearing.add(text, isFinal)) return;
-    const now = state.getState();
     const wakeEnd = wakePhraseEnd(hearing.words());
     if (wakeEnd > 0) return wake(wakeEnd);
-    if (now.phase === 'waiting') return overhear();
-    if (now.phase !== 'listening') return isDeliberate() ? interrupt() : ignore();
-    const isOwner =
-      !hearing.mayBeEcho() || isDeliberate() || responder.classify(heard()) !== 'other';
-    return now.transcript || isOwner ? listen() : ignore();
+
+    const now = state.getState();
+    switch (now.phase) {
+      case 'waiting':
+        return overhear();
+      case 'listening':
+        return now.transcript || isOwnerSpeaking() ? listen() : ignore();
+      default:
+        return isDeliberate() ? interrupt() : ignore();
+    }
   }
 
-  const isExpected = () =>
-    turn?.question?.isAnsweredBy(heard()) || cues.some((cue) => cue(heard()));
+  function isExpected(): boolean {
+    return turn?.question()?.expects(heard()) || cues.some((cue) => cue(heard()));
+  }
 
   function isDeliberate(): boolean {
-    if (!heard()) return false;
-    return hasStopWord(heard()) || hearing.foreignWordCount() >= WORDS_TO_INTERRUPT || isExpected();
+    const wordsNeeded = rules.hasStopWord(heard()) || isExpected() ? 1 : rules.WORDS_TO_INTERRUPT;
+    return hearing.foreignWordCount() >= wordsNeeded;
   }
 
-  const ignore = () => hearing.clearAfter(TURN_END_MS);
+  // Just after a reply, a stray word is more likely the misheard end of its own echo.
+  function isOwnerSpeaking(): boolean {
+    return !hearing.mayBeEcho() || isDeliberate() || responder.classify(heard()) !== 'other';
+  }
 
-  function wake(wordCount: number) {
-    interruptions = 0;
-    giveWay();
-    hearing.drop(wordCount);
-    listen();
+  function ignore() {
+    hearing.clearAfter(rules.TURN_END_MS);
   }
 
   function overhear() {
-    hearing.clearAfter(UNFINISHED_END_MS);
-    silence.start(SHORT_ANSWER_END_MS, () => followCue(heard()));
+    hearing.clearAfter(rules.UNFINISHED_END_MS);
+    silence.start(rules.SHORT_ANSWER_END_MS, () => followCue(heard()));
+  }
+
+  function wake(wordCount: number) {
+    interruptions = 0;
+    hearing.drop(wordCount);
+    giveWay();
   }
 
   function interrupt() {
     if (!isExpected()) interruptions += 1;
     hearing.dropEcho();
-    if (turn?.cause === 'remark' || interruptions >= INTERRUPTIONS_TO_GO_QUIET) {
-      rest();
-      return overhear();
-    }
-    giveWay();
+    if (turn?.cause !== 'remark' && interruptions < rules.INTERRUPTIONS_TO_GO_QUIET)
+      return giveWay();
+    rest();
+    overhear();
+  }
+
+  function giveWay() {
+    // A question outlives an interruption, which may well be its answer.
+    if (turn?.question()) speaker.stop();
+    else cancelTurn();
     listen();
   }
 
-  // A question outlives an interruption, which may well be its answer.
-  const giveWay = () => (turn?.question ? speaker.stop() : cancelTurn());
-
   function listen() {
     const transcript = heard();
+    const question = turn?.question();
     enter({ phase: 'listening', transcript });
-    if (!transcript) return silence.start(FOLLOW_UP_MS, endListening);
-    const isShortAnswer = turn?.question?.isYesOrNo && turn.question.isAnsweredBy(transcript);
-    silence.start(isShortAnswer ? SHORT_ANSWER_END_MS : turnEndMs(transcript), endListening);
+    if (!transcript) return silence.start(rules.FOLLOW_UP_MS, endListening);
+    const isShort = question?.isYesOrNo && question.expects(transcript);
+    silence.start(isShort ? rules.SHORT_ANSWER_END_MS : rules.turnEndMs(transcript), endListening);
+  }
+
+  function listenForAnswer() {
+    if (state.getState().phase !== 'speaking') return;
+    interruptions = 0;
+    return canHear() ? listen() : endListening();
   }
 
   function endListening() {
     const text = heard();
+    const question = turn?.question();
     hearing.clear();
-    if (turn?.question && (!text || turn.question.takes(text))) {
+    if (question && (!text || question.takes(text))) {
       enter({ phase: 'thinking' });
-      if (!text) turn.listensAfter = false;
-      return turn.question.settle(text);
+      return question.settle(text);
     }
     if (!text) return rest();
     if (!followCue(text)) replyTo(text);
@@ -118,117 +122,79 @@ export function createConversation(voice: Voice, responder: Responder, canHear: 
   }
 
   function followCue(text: string): boolean {
-    for (const cue of cues) {
-      const script = cue(text);
-      if (!script) continue;
-      void takeTurn(script, cue);
-      return true;
-    }
-    return false;
+    const cue = cues.find((candidate) => candidate(text));
+    const script = cue?.(text);
+    if (cue && script) void takeTurn(script, cue);
+    return cue !== undefined;
   }
 
-  async function takeTurn(script: Script, cause: Turn['cause']) {
+  function speak(line: Line, beginsReply: boolean) {
+    lastReply = beginsReply ? [line] : [...lastReply, line];
+    show(line);
+    return speaker.speak(line.text, line.voice);
+  }
+
+  async function takeTurn(script: Script, cause: Cause) {
     cancelTurn();
     hearing.clear();
-    const own: Turn = { cause, control: new AbortController(), listensAfter: cause === 'reply' };
+    const { classify } = responder;
+    const own = createTurn(cause, {
+      previousReply: lastReply,
+      classify,
+      show,
+      speak,
+      listenForAnswer,
+    });
     turn = own;
     enter({ phase: 'thinking' });
-    // An interrupted script rejects, and the turn that replaced it takes over from here.
-    await script(talkFor(own)).catch(() => {});
+    // An interrupted script rejects, and whatever interrupted it takes over from here.
+    await script(own.talk).catch(() => {});
     if (turn !== own) return;
     turn = undefined;
     interruptions = 0;
-    return own.listensAfter && canHear() ? listen() : rest();
-  }
-
-  function talkFor(own: Turn) {
-    let hasSpoken = false;
-    const show = (line: Line) => enter({ phase: 'speaking', line });
-
-    function speak(line: Line) {
-      lastReply = hasSpoken ? [...lastReply, line] : [line];
-      hasSpoken = true;
-      show(line);
-      hearing.speechStarted(line.text);
-      return new Promise<void>((resolve) => {
-        speaker.speak(line.text, line.voice, () => {
-          hearing.speechEnded();
-          resolve();
-        });
-      });
-    }
-
-    async function ask(line: Line, question: Question) {
-      const answered = new Promise<string>((settle) => (own.question = { ...question, settle }));
-      await speak(line);
-      if (turn === own && state.getState().phase === 'speaking') {
-        interruptions = 0;
-        if (canHear()) listen();
-        else endListening();
-      }
-      const answer = await answered;
-      own.question = undefined;
-      hasSpoken = false;
-      return answer;
-    }
-
-    const signOff = () => void (own.listensAfter = false);
-    const stage = {
-      signal: own.control.signal,
-      previousReply: lastReply,
-      show,
-      speak,
-      ask,
-      signOff,
-    };
-    return createTalk(stage, responder.classify);
+    return own.listensAfter() && canHear() ? listen() : rest();
   }
 
   function cancelTurn() {
-    const cancelled = turn;
+    turn?.cancel();
     turn = undefined;
     silence.cancel();
-    cancelled?.control.abort();
-    cancelled?.question?.settle('');
     speaker.stop();
   }
 
+  /** Stops speaking and listening, and waits for the wake phrase. */
   function rest() {
     cancelTurn();
     interruptions = 0;
     enter({ phase: 'waiting' });
   }
 
+  function openScene(cue: Cue): Scene {
+    cues = [cue, ...cues];
+    return {
+      perform: (script) => void takeTurn(script, cue),
+      close() {
+        cues = cues.filter((other) => other !== cue);
+        if (turn?.cause === cue) rest();
+      },
+    };
+  }
+
   return {
     state,
     lips: speaker.lips,
     ears: { onWords, onVoice: speaker.pauseForWords },
-
-    /** Stops speaking and listening, and waits for the wake phrase. */
-    hush() {
-      hearing.clear();
-      rest();
-    },
-
-    forgetLastReply() {
-      lastReply = [];
-    },
-
+    replyTo,
+    openScene,
+    remark: (script: Script) => void takeTurn(script, 'remark'),
     /** Whether there is no conversation or scene for a remark to talk over. */
     isIdle: () => state.getState().phase === 'waiting' && cues.length === 0,
-
-    replyTo,
-    remark: (script: Script) => void takeTurn(script, 'remark'),
-
-    openScene(cue: Cue): Scene {
-      cues = [cue, ...cues];
-      return {
-        perform: (script) => void takeTurn(script, cue),
-        close() {
-          cues = cues.filter((other) => other !== cue);
-          if (turn?.cause === cue) rest();
-        },
-      };
+    hush() {
+      rest();
+      hearing.clear();
+    },
+    forgetLastReply() {
+      lastReply = [];
     },
   };
 }

@@ -45,7 +45,8 @@ export function createHearing() {
 
     /** How many of the words are nowhere in what the character is saying. */
     foreignWordCount(): number {
-      const isOwn = (sound: string) => spoken.some((word) => soundsLike(sound, word));
+      const isOwn = (sound: string) =>
+        Date.now() <= echoStartsBy && spoken.some((word) => soundsLike(sound, word));
       return sounds()
         .slice(echoCount())
         .filter((sound) => !isOwn(sound)).length;
@@ -77,3 +78,5 @@ export function createHearing() {
     },
   };
 }
+
+export type Hearing = ReturnType<typeof createHearing>;

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { createTimer } from '@/lib/time';
 import type { Voice, VoiceStyle } from '@/services/voice';
+import type { Hearing } from './hearing';
 
 const OWN_VOICE: VoiceStyle = { pitch: 1.25, rate: 1.02 };
 const MS_PER_LETTER = 65;
@@ -14,7 +15,7 @@ function speakingMs(text: string, { rate }: VoiceStyle): number {
 }
 
 /** Speaks one line at a time, and makes sure that each one ends exactly once. */
-export function createSpeaker(voice: Voice) {
+export function createSpeaker(voice: Voice, hearing: Hearing) {
   /** The word on its lips, for the mouth to follow. */
   const lips = createStore<{ word?: string }>(() => ({}));
   const watchdog = createTimer();
@@ -33,6 +34,7 @@ export function createSpeaker(voice: Voice) {
     watchdog.cancel();
     resuming.cancel();
     closeLips();
+    hearing.speechEnded();
     line?.onEnd();
   }
 
@@ -49,26 +51,31 @@ export function createSpeaker(voice: Voice) {
     pacing.start(speakingMs(`${word} `, style), () => pace(rest, style));
   }
 
+  function begin(text: string, style: VoiceStyle, onEnd: () => void) {
+    const line = { onEnd, hasPaused: false };
+    current = line;
+    hearing.speechStarted(text);
+    watchdog.start(2 * speakingMs(text, style) + WATCHDOG_SLACK_MS, stop);
+    pacing.start(VOICE_START_MS, () => pace(text.split(' '), style));
+    voice.speak(text, style, {
+      onWord(word) {
+        if (current !== line) return;
+        pacing.cancel();
+        lips.setState({ word });
+      },
+      onEnd() {
+        if (current === line) finish();
+      },
+    });
+  }
+
   return {
     lips,
     stop,
 
-    speak(text: string, style = OWN_VOICE, onEnd: () => void) {
-      const line = { onEnd, hasPaused: false };
-      current = line;
-      watchdog.start(2 * speakingMs(text, style) + WATCHDOG_SLACK_MS, stop);
-      pacing.start(VOICE_START_MS, () => pace(text.split(' '), style));
-      voice.speak(text, style, {
-        onWord(word) {
-          if (current !== line) return;
-          pacing.cancel();
-          lips.setState({ word });
-        },
-        onEnd() {
-          if (current === line) finish();
-        },
-      });
-    },
+    /** Resolves when the line ends or is stopped. */
+    speak: (text: string, style = OWN_VOICE) =>
+      new Promise<void>((onEnd) => begin(text, style, onEnd)),
 
     /** Only once a line, so that a noisy room cannot make it stammer. */
     pauseForWords() {

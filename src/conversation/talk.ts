@@ -11,6 +11,8 @@ export interface AskOptions {
   face?: ExpressionTag;
   /** Said after an unclear answer. Without it, an unclear answer is a change of subject. */
   retry?: string;
+  /** Set when any words could be the answer, so that one stray word does not cut it short. */
+  isOpen?: boolean;
 }
 
 /**

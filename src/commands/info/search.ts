@@ -31,8 +31,10 @@ export const search: Command<{ query?: string }> = {
     if (!context.subscription.isActive()) return offerSubscription('search', talk, context);
     const text =
       query ??
-      (await talk.ask('What shall I search for?', (answer) =>
-        hasStopWord(answer) ? undefined : answer,
+      (await talk.ask(
+        'What shall I search for?',
+        (answer) => (hasStopWord(answer) ? undefined : answer),
+        { isOpen: true },
       ));
     if (!text) return;
 

@@ -103,3 +103,11 @@ test('an answer may repeat the words of a question that was heard back', async (
   await desk.answer('which one Sam Lee or Sam Park');
   expect(await desk.answer('Sam Lee')).toBe("I'll open the dialer for Sam Lee.");
 });
+
+test('a misheard word of its own open question is not learnt as the answer', async () => {
+  const desk = await openDesk();
+  await desk.utter("Hey Pistachio, what's my dog's name");
+  await pass(800);
+  await desk.answer("I don't know your docks");
+  expect(desk.facts()).toEqual([]);
+});
