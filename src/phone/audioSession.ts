@@ -16,9 +16,17 @@ const WHILE_DEAF: SetCategoryOptions = {
   mode: 'default',
 };
 
+export function setPlaybackCategory(): void {
+  try {
+    ExpoSpeechRecognitionModule.setCategoryIOS(WHILE_DEAF);
+  } catch {
+    // iOS may refuse during a call, and sound still plays in the category that it keeps.
+  }
+}
+
 export function prepareAudioSession(): void {
   // With listening off, the recogniser never gets to set the category.
-  if (Platform.OS === 'ios') ExpoSpeechRecognitionModule.setCategoryIOS(WHILE_DEAF);
+  if (Platform.OS === 'ios') setPlaybackCategory();
   // Or Android's clips would fight the recogniser, and the owner's music, for audio focus.
   else quietly(setAudioModeAsync({ interruptionMode: 'mixWithOthers' }));
 }

@@ -1,49 +1,69 @@
 import { getLocales } from 'expo-localization';
 import * as Speech from 'expo-speech';
 import { quietly } from '@/lib/async';
-import type { Voice } from '@/services/voice';
+import { createTimer, SECOND_MS } from '@/lib/time';
+import type { SpeechEvents, Voice, VoiceStyle } from '@/services/voice';
 
-// Android does not flag the voices that speak over the network, except in their names.
-const OVER_NETWORK = /network/i;
 const BEST_FIRST = [/premium/i, /enhanced/i, /-local$/, /siri/i, /compact/i];
+const FAMILIAR_ACCENTS = ['en-GB', 'en-US'];
+const NOTICING_MS = SECOND_MS;
+const READING_MS_PER_LETTER = 60;
+
+function placeIn<T>(list: T[], matches: (item: T) => boolean): number {
+  const place = list.findIndex(matches);
+  return place < 0 ? list.length : place;
+}
 
 /** The best English voice that runs on the phone, in the owner's own accent among equals. */
-export function bestVoice(voices: Speech.Voice[], region: string | null): string | undefined {
-  function rank({ identifier, language }: Speech.Voice) {
-    const tier = BEST_FIRST.findIndex((kind) => kind.test(identifier));
-    return 2 * (tier < 0 ? BEST_FIRST.length : tier) + (language === `en-${region}` ? 0 : 1);
-  }
-  const usable = voices.filter(
-    ({ language, identifier }) => language.startsWith('en') && !OVER_NETWORK.test(identifier),
-  );
-  return usable.sort((a, b) => rank(a) - rank(b))[0]?.identifier;
+async function findBestVoice(): Promise<string | undefined> {
+  const accents = [`en-${getLocales()[0].regionCode}`, ...FAMILIAR_ACCENTS];
+  const quality = (voice: Speech.Voice) =>
+    placeIn(BEST_FIRST, (kind) => kind.test(voice.identifier));
+  const accent = (voice: Speech.Voice) => placeIn(accents, (tag) => tag === voice.language);
+
+  // The patched library lists only the voices that are installed and need no network.
+  const voices = await Speech.getAvailableVoicesAsync().catch(() => []);
+  return voices
+    .filter(({ language }) => language.startsWith('en'))
+    .sort((a, b) => quality(a) - quality(b) || accent(a) - accent(b))[0]?.identifier;
 }
 
 export function createVoice(): Voice {
-  let voice: string | undefined;
-  quietly(
-    Speech.getAvailableVoicesAsync().then(
-      (voices) => (voice = bestVoice(voices, getLocales()[0].regionCode)),
-    ),
-  );
+  const reading = createTimer();
+  let bestVoice = findBestVoice();
+  let stops = 0;
+
+  async function speak(text: string, { pitch, rate }: VoiceStyle, { onWord, onEnd }: SpeechEvents) {
+    const stopsBefore = stops;
+    // A phone that had no voice may have been given one since.
+    bestVoice = bestVoice.then((found) => found ?? findBestVoice());
+    const voice = await bestVoice;
+    if (stops !== stopsBefore) return;
+    // The engine's default voice may send the text to a server, so the caption stands alone.
+    if (!voice) return reading.start(NOTICING_MS + text.length * READING_MS_PER_LETTER, onEnd);
+
+    Speech.speak(text, {
+      language: 'en',
+      voice,
+      pitch,
+      rate,
+      useApplicationAudioSession: true,
+      onBoundary: ({ charIndex, charLength }: { charIndex: number; charLength: number }) =>
+        onWord(text.slice(charIndex, charIndex + charLength)),
+      onDone: onEnd,
+      onStopped: onEnd,
+      onError: onEnd,
+    });
+  }
 
   return {
-    speak(text, { pitch, rate }, { onWord, onEnd }) {
-      Speech.speak(text, {
-        language: 'en',
-        voice,
-        pitch,
-        rate,
-        useApplicationAudioSession: true,
-        onBoundary: ({ charIndex, charLength }: { charIndex: number; charLength: number }) =>
-          onWord(text.slice(charIndex, charIndex + charLength)),
-        onDone: onEnd,
-        onStopped: onEnd,
-        onError: onEnd,
-      });
-    },
+    speak: (text, style, events) => quietly(speak(text, style, events)),
     pause: () => quietly(Speech.pause()),
     resume: () => quietly(Speech.resume()),
-    stop: () => quietly(Speech.stop()),
+    stop() {
+      stops += 1;
+      reading.cancel();
+      quietly(Speech.stop());
+    },
   };
 }
