@@ -13,12 +13,10 @@ const GIVE_UP_AFTER_MS = 2 * MINUTE_MS;
 const lateness = (alarm: Alarm) => Date.now() - Date.parse(alarm.fireAt);
 const isDue = (alarm: Alarm) => lateness(alarm) >= 0;
 
+const isMissed = (alarm: Alarm) => lateness(alarm) >= GIVE_UP_AFTER_MS;
+
 /** Keeps the stored alarms, the system's notifications and the ringing in step. */
-export function createAlarmClock(
-  store: Saved<Alarm[]>,
-  scheduler: AlarmScheduler,
-  newId: () => string,
-) {
+export function createAlarmClock(store: Saved<Alarm[]>, scheduler: AlarmScheduler) {
   const inOrder = createQueue();
   const nextCheck = createTimer();
   let watchingSince = 0;
@@ -39,7 +37,7 @@ export function createAlarmClock(
   }
 
   /** Resolves to whether the system took the change too. */
-  async function exchange(going: Alarm[], coming: Alarm[]): Promise<boolean> {
+  async function exchange(going: Pick<Alarm, 'id'>[], coming: Alarm[]): Promise<boolean> {
     const stays = (alarm: Alarm) => !going.some(({ id }) => id === alarm.id);
     await store.save((alarms) =>
       [...alarms.filter(stays), ...coming].sort((a, b) => lateness(b) - lateness(a)),
@@ -50,26 +48,30 @@ export function createAlarmClock(
     );
   }
 
-  function check() {
+  function check(onMissed: (alarms: Alarm[]) => void) {
     const untilChange = (alarm: Alarm) =>
       (isRinging(alarm) ? GIVE_UP_AFTER_MS : 0) - lateness(alarm);
     const soonestMs = Math.min(...store.getState().map(untilChange));
     if (soonestMs === Infinity) return nextCheck.cancel();
     // At least every minute, in case the phone's clock is changed.
-    if (soonestMs > 0) return nextCheck.start(Math.min(soonestMs, MINUTE_MS), check);
+    if (soonestMs > 0)
+      return nextCheck.start(Math.min(soonestMs, MINUTE_MS), () => check(onMissed));
+
+    const missed = store.getState().filter(isMissed);
     store.update((alarms) =>
       alarms
-        .filter((alarm) => lateness(alarm) < GIVE_UP_AFTER_MS)
+        .filter((alarm) => !isMissed(alarm))
         .map((alarm) => (isDue(alarm) ? { ...alarm, state: 'ringing' } : alarm)),
     );
+    quietly(syncSystem());
+    if (missed.length > 0) onMissed(missed);
   }
 
   return {
-    set(alarm: Omit<Alarm, 'id' | 'state'>) {
-      return exchange([], [{ ...alarm, id: newId(), state: 'scheduled' }]);
-    },
+    /** Replaces any alarm with the same id. */
+    set: (alarm: Omit<Alarm, 'state'>) => exchange([alarm], [{ ...alarm, state: 'scheduled' }]),
 
-    cancel: (alarms: Alarm[]) => exchange(alarms, []),
+    cancel: (alarms: Pick<Alarm, 'id'>[]) => exchange(alarms, []),
 
     /** Makes each ring this much later: from now if it is ringing, else from its own time. */
     postpone(alarms: Alarm[], seconds: number) {
@@ -94,10 +96,13 @@ export function createAlarmClock(
         .some((alarm) => isRinging(alarm) && Date.parse(alarm.fireAt) >= watchingSince),
 
     /** Rings for as long as the app is in the foreground. */
-    watch() {
+    watch(onMissed: (alarms: Alarm[]) => void) {
       watchingSince = Date.now();
       quietly(syncSystem());
-      return stopAll(watchAll([store], check), nextCheck.cancel);
+      return stopAll(
+        watchAll([store], () => check(onMissed)),
+        nextCheck.cancel,
+      );
     },
 
     async erase() {

@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { containing } from '@/lib/phrases';
-import { plainSpeech, wordsOf } from '@/lib/text';
+import { plainSpeech, singular, wordsOf } from '@/lib/text';
 import { spokenTime } from '@/lib/time';
 import type { Alarm } from './alarm';
 import { labelWordsIn } from './labels';
@@ -9,6 +9,7 @@ import { daysMeant, momentsMeant } from './readTime';
 
 const TIMER = containing('(timers?|countdowns?)');
 const ALARM = containing('(alarms?|reminders?)');
+const REMINDER = containing('reminders?');
 const TODAY = containing('(today|tonight)');
 
 /** The alarms that fit everything the words say of them: kind, label, length, time and day. */
@@ -22,10 +23,10 @@ export function alarmsMeant(alarms: readonly Alarm[], text: string, now: Date): 
 
   return alarms
     .filter(({ kind }) => isEitherKind || (kind === 'timer') === TIMER.test(plain))
-    .filter(
-      ({ label }) =>
-        labelWords.length === 0 || wordsOf(label).some((word) => labelWords.includes(word)),
+    .filter(({ label }) =>
+      labelWords.every((word) => wordsOf(label).map(singular).includes(singular(word))),
     )
+    .filter(({ label }) => label !== '' || !REMINDER.test(plain))
     .filter((alarm) => seconds === undefined || alarm.seconds === seconds)
     .filter(({ fireAt }) => times.length === 0 || times.includes(spokenTime(fireAt)))
     .filter(({ fireAt }) => !days || days.includes(differenceInCalendarDays(fireAt, now)));

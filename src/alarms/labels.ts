@@ -1,8 +1,7 @@
-import { withoutDates } from '@/lib/dates';
+import { WEEKDAYS, withoutDates } from '@/lib/dates';
 import { withDigits } from '@/lib/numbers';
 import { captured, endingWith, exactly } from '@/lib/phrases';
 import { plainSpeech, wordsOf } from '@/lib/text';
-import { WEEKDAYS } from './readTime';
 
 const MOST_LABEL_WORDS = 4;
 
@@ -18,11 +17,14 @@ const REQUEST_WORD = exactly(
   '(set|start|create|make|add|put|give|schedule|begin|turn|run|running|go|goes|off|ring|sound|extend)',
   '(cancel|delete|remove|stop|clear|erase|disable|dismiss|end|kill|silence|mute|forget|rid|shut)',
   '(i|me|my|you|your|it|to|that|there|do|does|did|is|are|be|have|has|will|would|can|could|may|let|us)',
-  '(need|want|like|must|please|new|another|more|extra|current|all|any|both|now|right|from|not|no)',
+  '(need|want|like|must|please|remember|remind|wait|sorry|mean|existing|active|scheduled)',
+  '(new|another|more|extra|current|all|any|both|now|right|from|not|no)',
   '(how|what|when|which|long|longer|much|many|left|remaining|until|show|list|tell|check|know|see|got)',
 );
 const NAMED = endingWith('(called|named|labelled|labeled) *');
 const TASK_MARKER = exactly('(to|about|that|of)');
+// "Book a table for two", "walk for 30 minutes".
+const PART_OF_THE_TASK = /^for (\d+|an)( minutes| hours?)?$/;
 const MINUTES_BEFORE = /^(quarter|\d+|minutes)$/;
 
 const plainWords = (text: string) => wordsOf(withDigits(plainSpeech(withoutDates(text))));
@@ -37,7 +39,8 @@ function splitOffTime(text: string) {
   );
   // In "turn the oven on at 5", the "on" is the oven's.
   const split = words[at] === 'on' && TIME_OPENING.test(words[at + 1] ?? 'at') ? at + 1 : at;
-  if (at < 0) return { label: text, time: '' };
+  if (at < 0 || PART_OF_THE_TASK.test(withDigits(words.slice(at).join(' '))))
+    return { label: text, time: '' };
   return { label: words.slice(0, split).join(' '), time: words.slice(split).join(' ') };
 }
 

@@ -54,3 +54,8 @@ export function readDuration(text: string): number | undefined {
   }
   return seconds < 1 ? 0 : Math.round(seconds);
 }
+
+/** Where a bare number can only mean minutes: "snooze for ten". */
+export function readMinutes(text: string): number | undefined {
+  return readDuration(text) ?? readDuration(`${text} minutes`);
+}

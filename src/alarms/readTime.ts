@@ -1,18 +1,11 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { dateIn, nextOccurrence, withoutDates } from '@/lib/dates';
+import { dateIn, nextOccurrence, WEEKDAYS, withoutDates } from '@/lib/dates';
 import { withDigits } from '@/lib/numbers';
 import { containing } from '@/lib/phrases';
 import { plainSpeech } from '@/lib/text';
 
-export const WEEKDAYS = [
-  'sunday',
-  'monday',
-  'tuesday',
-  'wednesday',
-  'thursday',
-  'friday',
-  'saturday',
-];
+const EARLIEST_RISING_HOUR = 4;
+const EARLIEST_ERRAND_HOUR = 7;
 
 const PLAINER_WAYS: [RegExp, string][] = [
   [/\b(12 )?(noon|midday)\b/, '12 pm'],
@@ -24,7 +17,7 @@ const PLAINER_WAYS: [RegExp, string][] = [
 ];
 
 const RELATIVE = /\b(\d\d?) (?:minutes? )?(past|after|to|till) (\d\d?)\b/;
-const DIGITAL = /(?<![\d:.])(\d\d?)(?:[:. ]?(\d\d))?(?![\d:.])\b(?! (?:hour|min|sec|day))/;
+const DIGITAL = /(?<![\d:.]|\bin )(\d\d?)(?:[:. ]?(\d\d))?(?![\d:.])\b(?! (?:hour|min|sec|day))/;
 const UNCLEAR =
   /\d|\b(half|quarter|past|before|after(?! tomorrow)|week|month|year|yesterday|christmas)\b/;
 const MORNING = /\d am\b|\bmorning\b/;
@@ -33,7 +26,7 @@ const NIGHT = containing('(night|tonight)');
 const WAKING = containing('(wake|waking|get me up|get up)');
 
 /** The hours of the day, up to 29 for the small hours after tonight, that an hour could mean. */
-function possibleHours(said: string, words: string): number[] {
+function possibleHours(said: string, words: string, namesDay: boolean): number[] {
   const hour = Number(said);
   const onDial = hour % 12;
   const isSmallHours = NIGHT.test(words) && onDial < 6 && !AFTERNOON.test(words);
@@ -42,7 +35,9 @@ function possibleHours(said: string, words: string): number[] {
   if (MORNING.test(words)) return [onDial];
   if (AFTERNOON.test(words) || NIGHT.test(words)) return [onDial + 12];
   if (said.startsWith('0') || (WAKING.test(words) && hour < 12)) return [hour];
-  return [hour, hour + 12];
+  // "Tomorrow at 3" is never the middle of the night.
+  const earliest = words.includes('remind') ? EARLIEST_ERRAND_HOUR : EARLIEST_RISING_HOUR;
+  return namesDay && hour < earliest ? [hour + 12] : [hour, hour + 12];
 }
 
 /** The days that the words could mean, counted from today; undefined when they name none. */
@@ -82,12 +77,16 @@ export function momentsMeant(text: string, now: Date): Date[] {
   if (!clock || Math.abs(clock.minutes) > 59 || UNCLEAR.test(words.replace(clock.said, '')))
     return [];
 
-  // Yesterday's night reaches into today's small hours.
-  const days = daysMeant(text, now) ?? [-1, 0, 1];
+  // In the small hours, "tonight" began yesterday and "tomorrow" begins when the owner gets up.
+  const lag = now.getHours() < EARLIEST_RISING_HOUR && words.includes('tomorrow') ? 1 : 0;
+  const named = daysMeant(text, now)?.map((day) => day - lag);
+  const days = named ?? [-1, 0, 1];
   const at = (day: number, hours: number) =>
     new Date(now.getFullYear(), now.getMonth(), now.getDate() + day, hours, clock.minutes);
   return days
-    .flatMap((day) => possibleHours(clock.hour, words).map((hours) => at(day, hours)))
+    .flatMap((day) =>
+      possibleHours(clock.hour, words, named !== undefined).map((hours) => at(day, hours)),
+    )
     .filter((moment) => moment > now);
 }
 

@@ -1,6 +1,7 @@
 import { call } from './calls/call';
 import { describe } from './camera/describe';
 import { photo } from './camera/photo';
+import { correct } from './chat/correct';
 import { dismiss } from './chat/dismiss';
 import { help } from './chat/help';
 import { open } from './chat/open';
@@ -10,21 +11,21 @@ import { resumeTopic } from './chat/resumeTopic';
 import { smallTalk } from './chat/smallTalk';
 import { stopListening } from './chat/stopListening';
 import { tooLong } from './chat/tooLong';
+import { undo } from './chat/undo';
 import type { Command } from './command';
 import { search } from './info/search';
 import { weather } from './info/weather';
-import { correct } from './memory/correct';
+import { edit } from './memory/edit';
 import { forget } from './memory/forget';
 import { recall } from './memory/recall';
 import { remember } from './memory/remember';
-import { undo } from './memory/undo';
 import { animalSound } from './play/animalSound';
 import { game } from './play/game';
 import { story } from './play/story';
 import { checkAlarms } from './time/checkAlarms';
 import { clock } from './time/clock';
 import { extendTimer } from './time/extendTimer';
-import { pauseTimer } from './time/pauseTimer';
+import { moveAlarm } from './time/moveAlarm';
 import { setAlarm } from './time/setAlarm';
 import { setTimer } from './time/setTimer';
 import { snooze } from './time/snooze';
@@ -40,13 +41,14 @@ export const commands: Command[] = [
   remember,
   recall,
   snooze,
-  pauseTimer,
+  moveAlarm,
   stopAlarm,
   extendTimer,
   checkAlarms,
   setTimer,
   setAlarm,
   forget,
+  edit,
   search,
   open,
   resumeTopic,

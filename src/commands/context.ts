@@ -3,6 +3,7 @@ import type { Brain } from '@/chat/brain';
 import type { History } from '@/chat/history';
 import type { CloudGate } from '@/cloud/gate';
 import type { Subscription } from '@/cloud/subscription';
+import type { Script } from '@/conversation/talk';
 import type { GameName } from '@/games/bests';
 import type { Lookups } from '@/lookup/lookups';
 import type { Memory } from '@/memories/memory';
@@ -27,6 +28,8 @@ export type Place =
 /** What "that" means in "undo that", and "it" in "no, it's 5 May". Lasts until the next request. */
 export interface Thread {
   memory?: Memory;
+  /** The script that applies a correction, or undefined when the words are none. */
+  amend?(correction: string): Script | undefined;
   undo?: { run(): Promise<unknown>; confirmation: string };
 }
 

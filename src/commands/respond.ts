@@ -44,7 +44,7 @@ export function createResponder(
       const { kind } = parseCommand(text, new Date());
       if (kind === 'repeat') return 'repeat';
       const isLooseTalk =
-        (kind === 'question' && !ASKS_SOMETHING.test(hear(text).plain)) || kind === 'correct';
+        ['question', 'correct'].includes(kind) && !ASKS_SOMETHING.test(hear(text).plain);
       return isLooseTalk ? 'other' : 'request';
     },
   };

@@ -36,7 +36,7 @@ export function createAbilities(services: Services, stores: Stores) {
     subscription,
     consent,
     askCloud: createCloudGate(services, subscription, consent),
-    alarmClock: createAlarmClock(stores.alarms, services.alarmScheduler, newId),
+    alarmClock: createAlarmClock(stores.alarms, services.alarmScheduler),
     booth: createBooth(),
     gallery: createGallery(stores.photos, services.photoFiles, newId),
     history: createHistory(brain, stores.notes, newId),

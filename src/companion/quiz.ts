@@ -22,9 +22,15 @@ const LETTERS = ['a|ay|eh|hey|1|one', 'b|be|bee|2|two', 'c|see|sea|3|three', 'd|
 );
 const AGAIN = exactly('[yes] [let us] (play again|again|another round|one more)');
 const QUIT = exactly('(stop|end|quit|close) [the] (quiz|trivia|game|playing)', 'i am done');
-const GO_ON = exactly('(go on|carry on|continue|next|next question)');
+const GO_ON = exactly('(go on|carry on|continue)');
+const PASS = exactly(
+  '(pass|skip|next) [it|this one|question]',
+  '(i do not know|no idea|i give up)',
+);
+const NO_OPTION = -1;
 
 function optionSaid(answer: string, { options }: RoundQuestion): number | undefined {
+  if (PASS.test(bareAnswer(answer))) return NO_OPTION;
   const letter = LETTERS.findIndex((heardAs) => heardAs.test(bareAnswer(answer)));
   return letter >= 0 ? letter : chosenIndex(answer, options);
 }

@@ -1,23 +1,31 @@
 import { isRinging } from '@/alarms/alarm';
-import { announcementOf } from '@/alarms/wording';
+import { announcementOf, nameOf } from '@/alarms/wording';
 import { hear } from '@/commands/heard';
 import { parseCommand } from '@/commands/parseCommand';
 import type { Cue } from '@/conversation/talk';
 import { exactly } from '@/lib/phrases';
 import { runWhile, stopAll, watchAll } from '@/lib/runWhile';
+import { listed } from '@/lib/text';
 import type { Companion } from './createCompanion';
 
 // Low enough for the recogniser to hear "stop" over it.
 const CHIME_VOLUME = 0.6;
 
 const HEARD_IT = exactly(
-  '(ok|okay|thanks|thank you|got it|all right|quiet|be quiet|shut up|hush|i am up|i am awake)',
-  '(stop|dismiss|silence|turn off) [the|that] (alarm|timer|noise)',
+  '(ok|okay|thanks|thank you|got it|all right|alright|shut up|i am up|i am awake)',
+  '[_] [_] (stop|dismiss|silence|quiet|hush|enough) [it|that|ringing|the noise|pistachio]',
+  '(turn|shut|switch) (it|that) off',
 );
 const ANSWERS_A_RING = ['stopAlarm', 'snooze', 'extendTimer'];
 
 /** Announces each alarm that rings, plays the chime, and takes "stop" without the wake phrase. */
-export function ringAloud({ stores: { alarms }, services, alarmClock, conversation }: Companion) {
+export function ringAloud({
+  stores: { alarms },
+  services,
+  alarmClock,
+  conversation,
+  notice,
+}: Companion) {
   const ringing = () => alarms.getState().filter(isRinging);
 
   const cue: Cue = (text) => {
@@ -32,7 +40,9 @@ export function ringAloud({ stores: { alarms }, services, alarmClock, conversati
     const stopWatching = watchAll([alarms], () => {
       const fresh = ringing().filter(({ id }) => !announced.has(id));
       fresh.forEach(({ id }) => announced.add(id));
-      if (fresh.length > 0)
+      const now = conversation.state.getState();
+      const isOwnerTalking = now.phase === 'listening' && now.transcript !== '';
+      if (fresh.length > 0 && !isOwnerTalking)
         scene.perform((talk) => talk.say(fresh.map(announcementOf).join(' '), 'alarm:ringing'));
     });
     return stopAll(stopWatching, scene.close);
@@ -41,7 +51,9 @@ export function ringAloud({ stores: { alarms }, services, alarmClock, conversati
   const chime = () => services.loudspeaker.play('chime', { loop: true, volume: CHIME_VOLUME }).stop;
 
   return stopAll(
-    alarmClock.watch(),
+    alarmClock.watch((missed) =>
+      notice.setState(`Your ${listed(missed.map(nameOf))} went off earlier.`),
+    ),
     runWhile([alarms], () => ringing().length > 0, announce),
     runWhile([alarms], alarmClock.needsChime, chime),
   );

@@ -9,7 +9,7 @@ import type { Companion } from './createCompanion';
 const MUSIC_VOLUME = 0.3;
 
 const GO_ON = exactly(
-  '(go on|carry on|continue|keep going|keep reading|resume|then what|what happens next) [with] [the story]',
+  '(go on|carry on|continue|keep going|keep reading|keep telling|resume|then what|what happens next) [with] [the story]',
 );
 const END_IT = exactly('(stop|end|close|quit) (the|this) story');
 

@@ -1,5 +1,6 @@
 import { createContext, use, useCallback, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
+import { Behind } from './Behind';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -34,9 +35,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
 
   return (
     <ConfirmContext value={confirm}>
-      <View aria-hidden={open !== undefined} style={styles.behind}>
-        {children}
-      </View>
+      <Behind isCovered={open !== undefined}>{children}</Behind>
       {open && <Dialog {...open} />}
     </ConfirmContext>
   );
@@ -59,5 +58,3 @@ function Dialog({ title, message, action, refusal = 'Cancel', isHarmless, answer
     </Overlay>
   );
 }
-
-const styles = StyleSheet.create({ behind: { flex: 1 } });

@@ -7,7 +7,11 @@ import { colors, radius, space } from './theme/tokens';
 /** A card in the middle of a dimmed screen. */
 export function Overlay({ children }: { children: ReactNode }) {
   return (
-    <SafeAreaView role="dialog" aria-modal style={[StyleSheet.absoluteFill, styles.scrim]}>
+    <SafeAreaView
+      role="dialog"
+      accessibilityViewIsModal
+      style={[StyleSheet.absoluteFill, styles.scrim]}
+    >
       <ScrollView contentContainerStyle={styles.centre}>
         <Appear style={styles.card}>{children}</Appear>
       </ScrollView>

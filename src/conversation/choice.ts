@@ -6,7 +6,9 @@ const PLACES = ['first|1st', 'second|2nd', 'third|3rd', 'fourth|4th'].map((place
   exactly(`[the] (${place}) [one|1|option|answer]`),
 );
 const LAST = exactly('[the] last [one|1|option|answer]');
-const PADDED = exactly('[i think|i guess|i will say|i mean|maybe] [it is|its|is it] * [please]');
+const PADDED = exactly(
+  '[i think|i guess|i will say|let us go with|i will go with|i mean|maybe] [it is|its|is it] * [please]',
+);
 const DENIAL = /\b(no|not|neither|none|or)\b/;
 const SMALL_WORDS = /\b(the|a|an|my|your|of|one$)\b/g;
 

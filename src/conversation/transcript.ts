@@ -3,6 +3,7 @@ import { wordsOf } from '@/lib/text';
 
 const PAUSE_MS = 500;
 const LATEST_FINAL_MS = 2000;
+const LONG_SILENCE_MS = 5000;
 const FILLER = /^(m+-?h*m+|h+m+|u+[mh]+|uh-?huh|erm?|a+h+)\W*$/i;
 
 function sameWord(a = '', b = ''): boolean {
@@ -14,9 +15,10 @@ function isRewrite(before: string[], after: string[], isFinal: boolean, pauseMs:
   const earlier = wordsOf(withDigits(before.join(' ')));
   const later = wordsOf(withDigits(after.join(' ')));
   const shared = earlier.filter((word) => later.includes(word)).length;
-  if (isFinal && pauseMs < LATEST_FINAL_MS) return true;
-  if (pauseMs < PAUSE_MS) return shared > 0 || earlier.length < 2;
-  return shared > earlier.length / 2;
+  if (pauseMs < (isFinal ? LATEST_FINAL_MS : PAUSE_MS)) return shared > 0 || earlier.length < 2;
+  // After a long silence, only a transcript that has grown can still be the same one.
+  const couldContinue = pauseMs < LONG_SILENCE_MS || later.length > earlier.length;
+  return couldContinue && shared > earlier.length / 2;
 }
 
 /** Turns a recogniser's overlapping results into the words that have not been dealt with yet. */

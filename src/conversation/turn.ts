@@ -62,7 +62,8 @@ export function createTurn(cause: Cause, stage: Stage) {
   ) {
     const isUnderstood = (text: string) => understand(text) !== undefined;
     const isRepeat = (text: string) => stage.classify(text) === 'repeat';
-    const isUnclear = (text: string) => retry !== undefined && stage.classify(text) === 'other';
+    const isUnclear = (text: string) =>
+      retry !== undefined && yesOrNo(text) !== false && stage.classify(text) === 'other';
     const asked = {
       isYesOrNo: understand === yesOrNo,
       expects: (text: string) => !isOpen && isUnderstood(text),

@@ -7,7 +7,8 @@ const NO_WORDS = 'no|nope|nah';
 
 const YES = exactly(
   `(${YES_WORDS}) [${YES_WORDS}] [i do|i am|i am sure|you can|why not|do]`,
-  `(${YES_WORDS}) (forget|delete|open|cancel|change|replace) (it|that|them)`,
+  `(${YES_WORDS}) (forget|forget about|delete|open|cancel|change|replace) (it|that|them)`,
+  `[${YES_WORDS}] that is the one`,
   `[${YES_WORDS}] (do it|go ahead|go on|of course|correct|that is right|sounds good|let us do it)`,
 );
 const NO = exactly(

@@ -1,4 +1,3 @@
-import { addDays } from 'date-fns/addDays';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { startOfDay } from 'date-fns/startOfDay';
 import { withDigits } from './numbers';
@@ -9,6 +8,8 @@ export interface CalendarDate {
   month: number;
   year?: number;
 }
+
+export const WEEKDAYS = 'sunday monday tuesday wednesday thursday friday saturday'.split(' ');
 
 const MONTHS =
   'January February March April May June July August September October November December'.split(
@@ -35,9 +36,6 @@ const MONTH_FIRST = new RegExp(
   'gi',
 );
 const WRITTEN_DATE = new RegExp(`\\b(\\d\\d?) (${MONTHS.join('|')})(?: (\\d{4}))?\\b`);
-const RELATIVE_DAY =
-  /\b(?:(by|until|from|for|since) )?(the day after tomorrow|yesterday|today|tomorrow)\b(?!')/g;
-const DAYS_FROM_YESTERDAY = ['yesterday', 'today', 'tomorrow', 'the day after tomorrow'];
 
 function dayNumber(said: string): number {
   const words = said.toLowerCase().replace('thirtieth', '30').split(/[ -]/);
@@ -60,14 +58,6 @@ export function withWrittenDates(text: string): string {
   return text
     .replace(DAY_FIRST, (said, day, month, year) => written(said, day, month, year))
     .replace(MONTH_FIRST, (said, month, day, year) => written(said, day, month, year));
-}
-
-/** "tomorrow" becomes "on 5 May", which is still true next week. */
-export function withFixedDays(text: string, now: Date): string {
-  return text.replace(RELATIVE_DAY, (_, preposition = 'on', day: string) => {
-    const date = addDays(now, DAYS_FROM_YESTERDAY.indexOf(day) - 1);
-    return `${preposition} ${date.getDate()} ${MONTHS[date.getMonth()]}`;
-  });
 }
 
 export function withoutDates(text: string): string {

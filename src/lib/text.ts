@@ -61,6 +61,11 @@ export function plainSpeech(text: string): string {
   return wordsOf(spelledOut).join(' ');
 }
 
+/** Rough, and meant only for comparing two words. */
+export function singular(word: string): string {
+  return word.replace(/ies$/, 'y').replace(/(?<=...)s$/, '');
+}
+
 export function capitalise(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

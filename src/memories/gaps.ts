@@ -1,7 +1,6 @@
 import { captured, containing, exactly, startingWith } from '@/lib/phrases';
 import { tidy } from '@/lib/text';
 import { ASKING_FOR } from './readQuestion';
-import { sortOf } from './values';
 import { DETAILS, PUTTING_VERBS, TASTE_VERBS, TRAITS } from './vocabulary';
 import { toSecondPerson } from './wording';
 
@@ -16,7 +15,6 @@ export interface Gap {
 }
 
 const LONGEST_SUBJECT = 5;
-const LONGEST_BARE_ANSWER = 5;
 
 const SHORT_IS = /^(what|when|where|who)'?s /i;
 const BEING = /^(what|when|where|who)(?: time| day| date)? (is|are|was|were) (.+)$/i;
@@ -42,10 +40,6 @@ const SOMEONES_DETAIL = new RegExp(`^\\S+s'? (\\S+ )?(${DETAILS}|favou?rite \\S+
 const NOT_A_THING = containing(
   '(you|your|his|its|it|he|she|this|that|in|on|for|to|at|with|so|not|like|doing|going|\\w{3,}est)',
 );
-const IT_IS = startingWith(
-  "[yes|yeah|sure|yes,|yeah,|sure,] (it is|it's|its|they are|they're|that is|that's)",
-);
-const CHATTER = startingWith('(i|im|you|we|that|thats|this|no|not|never|do|dont|thanks|oh|hmm)');
 
 function gap(unknown: string, opening: string): Gap {
   return { unknown: toSecondPerson(unknown), opening, isPersonal: PERSONAL.test(opening) };
@@ -95,15 +89,4 @@ export function gapIn(text: string): Gap | undefined {
 /** A question about the owner's own life, to which a language model could only invent an answer. */
 export function asksOwnLife(text: string): boolean {
   return OWN_DEED.test(text);
-}
-
-/** The value in a spoken answer: "it's 4 May" gives "4 May", and "I'll tell you later" nothing. */
-export function valueIn(answer: string): string | undefined {
-  const value = answer.replace(IT_IS, '').trim();
-  if (CHATTER.test(value.replace(/'.*/, '')) || /^(ok|okay|fine|all right)$/i.test(value))
-    return undefined;
-  const isPlainly = value !== answer || sortOf(value) !== 'other';
-  return isPlainly || value.split(' ').length <= LONGEST_BARE_ANSWER
-    ? value || undefined
-    : undefined;
 }

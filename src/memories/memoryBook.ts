@@ -12,13 +12,14 @@ export type Outcome =
   | { result: 'replaced' | 'rivals'; memory: Memory; earlier: Memory };
 
 function supersedes(fact: Fact, earlier: Memory): boolean {
-  const { sort } = profileOf(fact);
-  const earlierSort = profileOf(earlier).sort;
-  // Where the car is does not change what the car is.
-  if (fact.form === 'named' && earlier.form === 'named')
-    return (sort === 'place') === (earlierSort === 'place');
+  const { sort, namesSomeone } = profileOf(fact);
+  // "My wife is vegetarian" does not change who she is.
+  if (namesSomeone !== profileOf(earlier).namesSomeone) return false;
+  if (fact.form === 'named' && earlier.form === 'named') return true;
   const isSingle = (told: Fact) => told.form === 'named' || told.form === 'state';
-  return isSingle(fact) && isSingle(earlier) && sort === earlierSort && sort !== 'other';
+  return (
+    isSingle(fact) && isSingle(earlier) && sort === profileOf(earlier).sort && sort !== 'other'
+  );
 }
 
 /** "Ana does not like roses" after "Ana likes roses", or the other way round. */

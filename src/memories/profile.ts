@@ -4,9 +4,10 @@ import { fold, tidy } from '@/lib/text';
 import type { Fact } from './memory';
 import { keyIdOf, termsOf } from './terms';
 import { isQuoted, sortOf } from './values';
-import { COLOURS, RELATIONS } from './vocabulary';
+import { COLOURS, DETAILS, RELATIONS } from './vocabulary';
 
 const PEOPLE_TERMS = new Set(termsOf(RELATIONS));
+const DETAIL_TERMS = new Set(termsOf(DETAILS));
 
 const OWN_LEAD = /^(you|the |$)/;
 const BELONGING = /\b(my|our) \S+/gi;
@@ -14,14 +15,20 @@ const POSSESSIVE = /'s |s' /;
 // A word before one of these says whose it is, even when its apostrophe was not heard.
 const SOMEONES_DETAIL = /\S (name|birthday|age|favou?rite)\b|[^s]s \S/i;
 const COLOUR = containing(`(${COLOURS})`);
-const NAME_LIKE = /^(\p{L}+|\p{Lu}.*)$/u;
+const PHONE_NUMBER = /^\+?[\d ()-]{7,}$/;
+const CAPITALISED = /^\p{Lu}/u;
 
 function describe(fact: Fact) {
   const keyTerms = termsOf(fact.key);
   const sort = sortOf(fact.value);
   const people = keyTerms.filter((term) => PEOPLE_TERMS.has(term));
   const key = tidy(fact.key);
+  const namesSomeone =
+    people.length === 1 &&
+    keyTerms.every((term) => term === people[0] || term === 'name') &&
+    (keyTerms.includes('name') || CAPITALISED.test(fact.value));
   return {
+    namesSomeone,
     keyId: keyIdOf(key),
     keyTerms,
     leadTerms: termsOf(fact.lead),
@@ -31,7 +38,8 @@ function describe(fact: Fact) {
     impliedTerms: [
       ...(sort === 'number' ? ['number'] : []),
       ...(COLOUR.test(fact.value) ? ['colour'] : []),
-      ...(people.includes(keyTerms.at(-1) ?? '') && NAME_LIKE.test(fact.value) ? ['name'] : []),
+      ...(PHONE_NUMBER.test(fact.value) ? ['phone'] : []),
+      ...(namesSomeone ? ['name'] : []),
     ],
     folded: fold(`${fact.key} ${fact.value}`),
     date: sort === 'day' && !isQuoted(key) ? dateIn(fact.value) : undefined,
@@ -57,6 +65,13 @@ export function profileOf(fact: Fact): Profile {
     profiles.set(fact, profile);
   }
   return profile;
+}
+
+/** Whether two values of one key say different kinds of thing: a flight's number and its day. */
+export function couldBothHold(one: Fact, other: Fact): boolean {
+  const [first, second] = [profileOf(one), profileOf(other)];
+  const lastTerm = first.keyTerms.at(-1) ?? '';
+  return PEOPLE_TERMS.has(lastTerm) || (first.sort !== second.sort && !DETAIL_TERMS.has(lastTerm));
 }
 
 export function isTopicOf({ keyTerms, leadTerms, impliedTerms }: Profile, term: string): boolean {

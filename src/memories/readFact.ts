@@ -3,7 +3,7 @@ import { tidy } from '@/lib/text';
 import { overlongPart, type Fact } from './memory';
 import { DETERMINER, verbOf } from './terms';
 import { storedValue, withoutOn } from './values';
-import { DETAILS, PLACE_WORDS, PUTTING_VERBS, RELATIONS, TASTE_VERBS, TRAITS } from './vocabulary';
+import { DETAILS, PLACE_WORDS, PUTTING_VERBS, TASTE_VERBS, TRAITS } from './vocabulary';
 import { leadFor, toSecondPerson } from './wording';
 
 const TO_DO = exactly('to *', 'i (need|have|have got|want) to *', 'i (must|should) *');
@@ -22,8 +22,7 @@ const NOT_A_SUBJECT = /^(i|we) .| (that|which|who|when|if|because|it|they)( |$)/
 const SPEAKER = exactly('(i|we)');
 const OWNED = /^(my|our) |'s |s' /i;
 const DETAIL = endingWith(`(${DETAILS})`);
-const PERSON = endingWith(`(${RELATIONS})`);
-const NAME_LIKE = /^(\S+|\p{Lu}.*)$/u;
+const SOMEONES = startingWith('(his|her|their|he|she)');
 const BEFORE_VERB = exactly(
   '(do|does|did|can|will|not|never|always|usually|really|also|just|only)',
 );
@@ -92,8 +91,8 @@ const being: Reader = (said) => {
 
   const [part, whole] = captured(PART_OF, subject);
   if (whole) return named(`my ${whole}'s ${part}`, value);
-  // "My sister is a doctor" adds to "my sister is Ana", where another name would replace it.
-  if (PERSON.test(subject) && !NAME_LIKE.test(value)) return ending(said, value, subject, 'state');
+  // "Her birthday" could be anyone's, so it must not replace the last one.
+  if (SOMEONES.test(subject)) return ending(said, value, subject, 'loose');
   if (OWNED.test(subject) || DETAIL.test(subject)) return ending(said, value, subject, 'named');
   if (/^my /i.test(value)) return { ...named(value, subject), form: 'loose' };
   return ending(said, value, subject, 'state');

@@ -12,11 +12,15 @@ export const ASKING_FOR = startingWith(
 
 const WHEN = startingWith('when', '(what|which) (time|day|date|month|year)');
 const WHERE = startingWith('where');
+const WHO = startingWith('who');
 const OPEN = startingWith('(what|which|who|whose|how|when|where)');
 const YES_OR_NO = startingWith('(am|is|are|was|were|do|does|did|have|has|can)');
 const BARE_SUBJECT = exactly('(my|our) *');
 const HAS_VERB = containing('(is|are|was|were)');
-const BACKWARDS = startingWith('(who|whose)', `what is (${PLACE_WORDS})`);
+const BACKWARDS = startingWith(
+  '(who|whose)',
+  `what (is|do i have|have i got) [on] (${PLACE_WORDS})`,
+);
 const WHO_AS_OBJECT = startingWith('who (do|does|did|am)');
 const IN_GENERAL = startingWith('(what|who|where|when) (is|are) (a|an)', 'how (do|can|should|to)');
 const ABOUT_PISTACHIO = containing('(you|your|yourself)');
@@ -26,7 +30,7 @@ const PUTTING = new RegExp(`\\b(${PUTTING_VERBS}|find)\\b`, 'g');
 const NOUN_AFTER_WHAT = /^(?:what|which) (\S+)/;
 
 export interface Question {
-  wants: 'time' | 'place' | 'yesOrNo' | 'anything';
+  wants: 'time' | 'place' | 'person' | 'yesOrNo' | 'anything';
   terms: string[];
   /** "level" in "what level did I park on", which is expected in the value. */
   category: string | undefined;
@@ -39,6 +43,7 @@ export interface Question {
 function wantOf(question: string): Question['wants'] {
   if (WHEN.test(question)) return 'time';
   if (WHERE.test(question)) return 'place';
+  if (WHO.test(question)) return 'person';
   return YES_OR_NO.test(question) ? 'yesOrNo' : 'anything';
 }
 

@@ -4,7 +4,7 @@ import { OTHER_VERBS, TASTE_VERBS } from './vocabulary';
 
 const SMALL_WORDS = new Set(
   (
-    'a an the my our your i we you me us it is are am was were be been do does did will would ' +
+    'a an the my our your i we you me us it is are am was were be been do does did any would ' +
     'can should have has had got to of in on at for with and that this about again now there ' +
     'what when where who whose which how much many usually always really also'
   ).split(' '),
@@ -35,11 +35,12 @@ const SAME_MEANINGS = [
   'like love enjoy adore prefer favourite',
   'hate dislike',
   'name called named',
-  'age old',
+
   'allergic allergy',
   'phone mobile cell telephone',
   'code passcode combination',
   'birthday born',
+  'address live',
 ];
 
 const IRREGULAR_VERBS = [
@@ -82,6 +83,9 @@ const spellings = byFirstWord(SPELLINGS);
 const meanings = byFirstWord(SAME_MEANINGS);
 
 const SPLIT_COMPOUND = /\b(wi) (fi)\b|\b(e) (mail)\b|\b(pass) (word)\b|\b(post) (code)\b/g;
+// Anywhere else it may be somebody called Will.
+const WILL_AS_A_VERB = /\bwill (?=(i|we|my|the|it|be)\b)/i;
+const AGE = /\b(how|years) old\b/i;
 const BARE_POSSESSIVE = /s'(?= |$)/g;
 const EMOJI = /\p{Extended_Pictographic}/gu;
 export const DETERMINER = /^(?:my|our|the) /i;
@@ -104,12 +108,12 @@ function spellingOf(word: string): string {
 
 function termOf(word: string): string {
   const stem = verbOf(word) ?? spellingOf(word.replace(/(?<=..)ies?$/, 'y').replace(/s+$/, 's'));
-  return meanings.get(stem) ?? stem.replace(/(?<=....)(ed|ing)$/, '');
+  return meanings.get(word) ?? meanings.get(stem) ?? stem.replace(/(?<=....)(ed|ing)$/, '');
 }
 
 /** The words that carry meaning, in a form that survives rephrasing: "Mum loves" is [mother, like]. */
 export function termsOf(text: string): string[] {
-  return wordsIn(text)
+  return wordsIn(text.replace(WILL_AS_A_VERB, '').replace(AGE, 'age'))
     .filter((word) => !SMALL_WORDS.has(word))
     .map(termOf);
 }

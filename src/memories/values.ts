@@ -1,7 +1,8 @@
-import { dateIn, withFixedDays, withWrittenDates } from '@/lib/dates';
+import { dateIn, withWrittenDates } from '@/lib/dates';
 import { withDigits } from '@/lib/numbers';
 import { containing, endingWith, startingWith } from '@/lib/phrases';
 import { plainSpeech } from '@/lib/text';
+import { withFixedDays } from './fixedDays';
 import { PLACE_WORDS } from './vocabulary';
 
 const QUOTED_KEY = endingWith(
@@ -19,7 +20,7 @@ const CLOCK = /\d:\d\d|\d ?[ap]m\b|\bat \d\d?$|\b(oclock|noon|midnight|morning|e
 const NUMBER = /^[\d .]+( [a-z]+| years old)?$/;
 const LOWER_CASE_RUN = /\b[a-z][a-z -]*\b/g;
 const ONE_AS_PRONOUN = /\b(the|this|that|no)( [a-z]+)? one\b|\bone of\b/;
-const DIGITS_IN_A_ROW = /^\d+( (\d+|oh))+$/;
+const DIGITS_IN_A_ROW = /^(\d+|oh)( (\d+|oh))+$/;
 const ON_A_DATE = /^on (?=\d\d? [A-Z][a-z]+( \d{4})?$)/;
 
 /** Whether a key's value is a title or a secret, which is kept and said word for word. */

@@ -1,5 +1,5 @@
 import { pickAnother } from '@/lib/random';
-import { wordsOf } from '@/lib/text';
+import { singular, wordsOf } from '@/lib/text';
 import { stories } from './library';
 import type { Story } from './story';
 
@@ -9,8 +9,6 @@ const NOT_A_SUBJECT = new Set(
     'with about and a an the another any one some new different good nice short little quick called who time story tale my'
   ).split(' '),
 );
-
-const singular = (word: string) => word.replace(/ies$/, 'y').replace(/(?<=...)s$/, '');
 
 /** The story that fits the request best, and not the last one again unless only that one fits. */
 export function chooseStory(request: string, lastId: string | null): Story | undefined {

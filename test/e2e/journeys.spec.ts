@@ -60,3 +60,20 @@ test('a search is sent only after the consent sheet is answered', async ({ owner
   await owner.tap('Send once');
   await expect(owner.spoken('stand-in web')).toBeVisible();
 });
+
+for (const game of ['Dodger', 'Bricks']) {
+  test(`${game} is steered by the head until the game is over`, async ({ owner }) => {
+    const playerX = async () => (await owner.phone.getByTestId('player').boundingBox()).x;
+    await owner.skipOnboarding();
+    await owner.say(`Hey Pistachio, let's play ${game}`);
+    await owner.tap(/^Play$/);
+    await expect(owner.phone.getByText('Look straight at me')).toBeVisible();
+    await expect(owner.phone.getByText('Look straight at me')).toBeHidden();
+    const centre = await playerX();
+    await owner.setPanel('Head turn', '20°');
+    await expect.poll(playerX).toBeGreaterThan(centre + 50);
+    await expect(owner.phone.getByRole('button', { name: 'Play again' })).toBeVisible({
+      timeout: 180_000,
+    });
+  });
+}

@@ -5,6 +5,7 @@ import { captured, containing, exactly, startingWith } from '@/lib/phrases';
 import type { Services } from '@/services';
 import { choose } from '../choose';
 import type { Command } from '../command';
+import { hear } from '../heard';
 
 const LONGEST_NAME_WORDS = 4;
 
@@ -12,7 +13,8 @@ const LONGEST_NAME_WORDS = 4;
 const WISH =
   /^.*?\b(to|and|must|should|(can|that) i|us|me) (?=call|phone|ring|dial|make|place|give)/;
 const NOT_ASKING = containing(
-  '(not|never|forgot|tried|had|used|what|when|who|why|how|where|if|later|tomorrow)',
+  '(not|never|forgot|tried|had|used|what|when|who|why|how|where|if)',
+  '(told|said|later|tonight|tomorrow)',
 );
 const CALL = exactly(
   '[make|place|start|initiate|get|put in] [a] [phone|telephone|quick] call (to|with) *',
@@ -26,13 +28,18 @@ const CALL_ANYONE = exactly(
   '(make|place) a [phone] call [for me]',
   '(call|phone|ring) (someone|somebody|a friend|a contact) [for me]',
 );
-const AROUND_THE_NAME =
-  /^(my|the) | (for me|now|right now|back|up|again|on (the|his|her) \w+|at (home|work))$/g;
+const AROUND_THE_NAME = /^(my|the) | (for me|now|right now|back|up|again)$/g;
+const WHICH_PHONE = / on .+$| at (home|work)$|s? (mobile|cell|phone|number)( phone| number)?$/;
 const NOT_A_PERSON = startingWith(
   '(me|you|us|it|this|that|a|an|phone|someone|off|out|in|of|for|is|number|calls?|history|battery|settings)',
 );
+const EMERGENCY = containing('(ambulance|police|emergency|fire brigade|fire department)');
 const A_RIDE = containing('(taxi|cab|uber|lyft)');
 const PHONE_NUMBER = /^\d[\d ]{2,}$/;
+
+function nameIn(words = ''): string {
+  return hear(words).plain.replace(WHICH_PHONE, '').replace(AROUND_THE_NAME, '');
+}
 
 async function findContact(name: string, talk: Talk, { permissions, phoneBook }: Services) {
   if (!(await permissions.request('contacts'))) {
@@ -61,7 +68,8 @@ export const call: Command<{ name?: string }> = {
     if (NOT_ASKING.test(plain)) return undefined;
     const request = plain.replace(WISH, '');
     if (CALL_ANYONE.test(request)) return {};
-    const name = captured(CALL, request)[0]?.replace(AROUND_THE_NAME, '');
+    const name = nameIn(captured(CALL, request)[0]);
+    if (EMERGENCY.test(name)) return { name };
     const isPerson =
       name &&
       name.split(' ').length <= LONGEST_NAME_WORDS &&
@@ -70,8 +78,13 @@ export const call: Command<{ name?: string }> = {
     return isPerson ? { name } : undefined;
   },
   async run(details, talk, { services }) {
-    const name = details.name ?? (await talk.askOpenly('Who shall I call?'));
+    const name = details.name ?? nameIn(await talk.askOpenly('Who shall I call?'));
     if (!name) return;
+    if (EMERGENCY.test(name))
+      return talk.say(
+        "I can't call them for you. Please dial your emergency number now.",
+        'worried',
+      );
     const digits = withDigits(name);
     const contact = PHONE_NUMBER.test(digits)
       ? { name: digits, number: digits }

@@ -5,7 +5,8 @@ import { plainSpeech } from '@/lib/text';
 import { asksOwnLife, gapIn } from '@/memories/gaps';
 import type { Command } from '../command';
 import type { CommandContext } from '../context';
-import { answerFromMemory, offerToKeep, offerToLearn } from '../memory/answering';
+import { answerFromMemory } from '../memory/answering';
+import { offerToKeep, offerToLearn } from '../memory/learning';
 import { converse } from './conversing';
 
 const ACKNOWLEDGEMENT = exactly(

@@ -1,5 +1,4 @@
-import { WEEKDAYS } from '@/alarms/readTime';
-import { dateIn } from '@/lib/dates';
+import { dateIn, WEEKDAYS } from '@/lib/dates';
 import { captured, containing, exactly, startingWith } from '@/lib/phrases';
 import { tidy } from '@/lib/text';
 import type { Heard } from '../heard';

@@ -2,6 +2,7 @@ import { captured, exactly } from '@/lib/phrases';
 import { listed } from '@/lib/text';
 import { memoriesAbout, memoriesWithKey } from '@/memories/find';
 import type { Memory } from '@/memories/memory';
+import { DETAILS } from '@/memories/vocabulary';
 import { clauseFor, toSecondPerson } from '@/memories/wording';
 import { choose } from '../choose';
 import type { Command } from '../command';
@@ -15,6 +16,7 @@ const FORGET = exactly(
   '(delete|erase|remove) * from your (memory|memories)',
   'forget [about|that] *',
 );
+const DELETE_A_DETAIL = new RegExp(`^(?:delete|erase|remove) (my (?:.+ )?(?:${DETAILS}))$`, 'i');
 const THE_LAST_ONE = exactly('(that|this|that one|what i just said|i said that)');
 const EVERYTHING = exactly('(everything|it all|all|me|all my memories) [you know|i told you]');
 
@@ -38,7 +40,7 @@ export const forget: Command<{ topic: string }> = {
     },
   ],
   match({ text }) {
-    const [topic] = captured(FORGET, text);
+    const [topic] = [...captured(FORGET, text), ...captured(DELETE_A_DETAIL, text)];
     return topic ? { topic } : undefined;
   },
   async run({ topic }, talk, context) {
@@ -58,8 +60,10 @@ export const forget: Command<{ topic: string }> = {
 
     const { memoryBook, thread } = context;
     await memoryBook.forget(chosen);
-    thread.memory = undefined;
-    thread.undo = undefined;
+    thread.undo = {
+      run: () => memoryBook.exchange([], chosen),
+      confirmation: 'Undone. I remember it again.',
+    };
     await talk.say("It's forgotten.", 'calm');
   },
 };

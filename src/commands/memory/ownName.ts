@@ -12,6 +12,11 @@ const ASKS_TO_BE_CALLED = endingWith(
   '(prefer|like|want) to go by *',
   'name (i go by|to call me) is *',
 );
+const DIRECT = startingWith(
+  '[from now on] [you can|you may|you should|feel free to] [just|start] (call|calling|address|refer)',
+  '(change|set|update|save) my name',
+  'i (want|like|prefer|would like) to (be|go)',
+);
 const INTRODUCES = exactly(
   "[hi|hello] my [first] (name is|name's|names) *",
   "(i go by|i am called|i'?m called) [the name] [of] *",
@@ -25,7 +30,7 @@ const WANTS_ANOTHER = containing(
 const AFTERTHOUGHT = / (from now on|instead( of .+)?|in future|now|going forward)$/i;
 const NOT_A_NAME = startingWith(
   '(a|an|the|my|your|this|that|it|by|something|anything|what|which|who|how|not|so|very|just)',
-  '(at|in|on|when|if|back|later|tomorrow|tonight|now|next|again|saved|spelled|listed|as|home|here|\\d.*)',
+  '(at|in|on|when|if|back|later|soon|sometime|today|tomorrow|tonight|now|next|again|saved|spelled|listed|as|home|here|\\d.*)',
 );
 const NOT_TELLING = /^(what|who|why|do|did|is|are|tell me)\b|\b(don't|do not|never|stop|what)\b/i;
 
@@ -49,8 +54,13 @@ export function asksOwnName({ plain }: Heard): boolean {
 export interface Naming {
   /** Undefined when they want another name but have not said which. */
   name: string | undefined;
-  /** "Hi, I'm John" may be a visitor's words, so it never replaces the owner's name unasked. */
-  isIntroduction: boolean;
+  /** "Call me Sam"; "my name is Sam", which may be a visitor's words; "they call me Sam". */
+  manner: 'requested' | 'stated' | 'inPassing';
+}
+
+function mannerOf(plain: string): Naming['manner'] {
+  if (DIRECT.test(plain)) return 'requested';
+  return plain.includes('my name') ? 'stated' : 'inPassing';
 }
 
 export function namingIn({ text, plain }: Heard): Naming | undefined {
@@ -64,7 +74,10 @@ export function namingIn({ text, plain }: Heard): Naming | undefined {
     !NOT_A_NAME.test(name) &&
     !NOT_TELLING.test(said)
   ) {
-    return { name: words.map(capitalise).join(' '), isIntroduction: !requested };
+    return {
+      name: words.map(capitalise).join(' '),
+      manner: mannerOf(plain),
+    };
   }
-  return WANTS_ANOTHER.test(plain) ? { name: undefined, isIntroduction: false } : undefined;
+  return WANTS_ANOTHER.test(plain) ? { name: undefined, manner: 'requested' } : undefined;
 }

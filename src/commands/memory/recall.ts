@@ -3,7 +3,8 @@ import { memoriesAbout, memoriesWithKey } from '@/memories/find';
 import type { Memory } from '@/memories/memory';
 import { toSecondPerson } from '@/memories/wording';
 import type { Command } from '../command';
-import { learnEnding, readOut } from './answering';
+import { readOut } from './answering';
+import { learnName } from './learning';
 import { asksOwnName } from './ownName';
 
 const KNOWLEDGE =
@@ -53,12 +54,8 @@ export const recall: Command<Details> = {
 
     switch (details.about) {
       case 'name':
-        return learnEnding(
-          'my name is',
-          "I don't know your name yet. What shall I call you?",
-          talk,
-          context,
-        );
+        await talk.say("I don't know your name yet.", 'shy');
+        return learnName({ name: undefined, manner: 'requested' }, talk, context);
       case 'to do':
         return talk.say("You haven't told me of anything to do.", 'calm');
       case 'everything':

@@ -1,14 +1,13 @@
 import type { Talk } from '@/conversation/talk';
 import { captured, exactly, startingWith } from '@/lib/phrases';
-import { capitalise } from '@/lib/text';
-import { ownerName } from '@/memories/find';
 import { readFact } from '@/memories/readFact';
 import { toSecondPerson } from '@/memories/wording';
 import type { Command } from '../command';
 import type { CommandContext } from '../context';
 import { hear } from '../heard';
-import { learnEnding } from './answering';
-import { keepFact } from './keeping';
+import { answerFromMemory } from './answering';
+import { reportOutcome } from './keeping';
+import { learnEnding, learnName } from './learning';
 import { namingIn, type Naming } from './ownName';
 
 const REMEMBER =
@@ -27,19 +26,22 @@ const NOT_A_STATEMENT = startingWith(
   'to (set|start|wake|remind)',
 );
 const ONLY_A_PRONOUN = exactly("[do|did|can] (i|you|we) [don't|do not|can't|will|do]");
-const ONLY_A_SUBJECT = exactly('my _', "my _'s _", 'my favou?rite _');
+const A_THING = exactly('(my|our|the) _ [_] [_]');
+const BEFORE_ANOTHER_FACT = /,? and (?:that )?(?=(?:my|our|the) (?:\S+ ){1,3}(?:is|are) )/i;
+const HAS_A_VALUE = /\b(is|are)\b/i;
 
-async function rememberName({ name, isIntroduction }: Naming, talk: Talk, context: CommandContext) {
-  const given = name ?? (await talk.askOpenly('What shall I call you?'));
-  if (!given) return;
-  const newName = capitalise(hear(given).text);
-  const isInDoubt = isIntroduction && ownerName(context.stores.memories.getState()) !== newName;
-  if (
-    isInDoubt &&
-    !(await talk.confirm(`Nice to meet you! Shall I call you ${newName} from now on?`))
-  )
-    return;
-  await keepFact(readFact(`my name is ${newName}`, new Date()), talk, context);
+async function rememberStatement(statement: string, talk: Talk, context: CommandContext) {
+  const now = new Date();
+  if (A_THING.test(statement) && !readFact(statement, now).lead) {
+    if (await answerFromMemory(`what is ${statement}`, talk, context)) return;
+    return learnEnding(`${statement} is`, `What is ${toSecondPerson(statement)}?`, talk, context);
+  }
+  const parts = statement.split(BEFORE_ANOTHER_FACT);
+  const facts = (parts.every((part) => HAS_A_VALUE.test(part)) ? parts : [statement]).map((part) =>
+    readFact(part, now),
+  );
+  for (const outcome of await Promise.all(facts.map(context.memoryBook.remember)))
+    await reportOutcome(outcome, talk, context);
 }
 
 export const remember: Command<{ statement?: string; naming?: Naming }> = {
@@ -70,10 +72,8 @@ export const remember: Command<{ statement?: string; naming?: Naming }> = {
     return naming && { naming };
   },
   async run({ statement, naming }, talk, context) {
-    if (naming) return rememberName(naming, talk, context);
+    if (naming) return learnName(naming, talk, context);
     const said = statement ?? hear((await talk.askOpenly('What shall I remember?')) ?? '').text;
-    if (ONLY_A_SUBJECT.test(said))
-      return learnEnding(`${said} is`, `What is ${toSecondPerson(said)}?`, talk, context);
-    if (said) await keepFact(readFact(said, new Date()), talk, context);
+    if (said) await rememberStatement(said, talk, context);
   },
 };

@@ -2,7 +2,7 @@ import { alarmsMeant } from '@/alarms/alarmsMeant';
 import { statusOf } from '@/alarms/wording';
 import { containing, startingWith } from '@/lib/phrases';
 import type { Command } from '../command';
-import { ALARM_OR_TIMER } from './scheduling';
+import { ALARM_OR_TIMER } from './alarmPhrases';
 
 const MOST_READ_OUT = 5;
 
@@ -15,11 +15,12 @@ const IS_IT_SET = startingWith(
   '(is|are|has|was|will|next|all|active|current|upcoming|report)',
   '[my] (alarms|timers)',
 );
-const NOT_CHECKING = startingWith('what (is|does) (a|an)', '(set|start|create|make)');
+const NOT_CHECKING = startingWith('what (is|does) (a|an|the code)', '(set|start|create|make)');
 const TIME_LEFT = containing(
   'how (long|much time|many minutes|many seconds) [_] [_] [_] [_] (left|remaining|remains)',
   'how much (longer|more|more time|is left) [is left|is there|do i have|to go] $',
   '(time left|time remaining|remaining time|minutes left)',
+  'how long on (the|my)',
   'is anything (counting down|set|running) $',
 );
 

@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
-import { daysMeant, WEEKDAYS } from '@/alarms/readTime';
+import { daysMeant } from '@/alarms/readTime';
+import { WEEKDAYS } from '@/lib/dates';
 import { withDigits } from '@/lib/numbers';
 import { captured, containing, exactly } from '@/lib/phrases';
 import { spokenTime } from '@/lib/time';

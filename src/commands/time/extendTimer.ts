@@ -5,10 +5,10 @@ import { nameOf, spokenDuration } from '@/alarms/wording';
 import { containing, exactly } from '@/lib/phrases';
 import { choose } from '../choose';
 import type { Command } from '../command';
+import { TIMER } from './alarmPhrases';
 import { askDuration, TIMER_LIMITS } from './scheduling';
 
 const MORE = containing('(add|extend|increase|lengthen|longer|more|extra|additional|another|plus)');
-const TIMER = containing('(timers?|countdown)');
 const NEW_TIMER = containing(
   '(a|an|another|new|add) [_] timer',
   '(a|an|another|new) _ (second|minute|hour) timer',

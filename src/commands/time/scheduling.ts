@@ -1,20 +1,7 @@
 import { MAX_ALARMS, type Alarm } from '@/alarms/alarm';
 import { readDuration } from '@/alarms/readDuration';
 import type { Talk } from '@/conversation/talk';
-import { startingWith } from '@/lib/phrases';
 import type { CommandContext } from '../context';
-
-export const ALARM =
-  /(?<!(smoke|fire|car|burglar|false) )\balarms?\b(?! (code|pin|password|system))/;
-export const ALARM_OR_TIMER = new RegExp(`${ALARM.source}|\\b(timers?|countdowns?|reminders?)\\b`);
-/** Talk about an alarm that asks for nothing: "my alarm didn't stop", "don't set a timer". */
-export const MERELY_MENTIONS = startingWith(
-  '(why|who|where|what|did|is|remind me)',
-  'how (do|can) i (cancel|stop|delete|remove|turn)',
-  'do not (set|start|cancel|stop|delete|remove|turn)',
-  'i (hate|love|like|slept|missed|forgot|bought|heard|had|was|did|could|never|always)',
-  '(my|the) (alarm|timer) (did|was|went|woke|is|broke|would)',
-);
 
 export const TIMER_LIMITS = 'A timer can run from one second to 24 hours.';
 
@@ -45,7 +32,7 @@ async function warnOfLimits(
 
 /** Sets the alarm, confirms it, and owns up to anything that could keep it from being heard. */
 export async function schedule(
-  alarm: Omit<Alarm, 'id' | 'state'>,
+  alarm: Omit<Alarm, 'state'>,
   confirmation: string,
   talk: Talk,
   context: CommandContext,
@@ -55,6 +42,10 @@ export async function schedule(
   }
   const mayNotify = await context.services.permissions.request('notifications');
   const isWithSystem = await context.alarmClock.set(alarm);
+  context.thread.undo = {
+    run: () => context.alarmClock.cancel([alarm]),
+    confirmation: "I've cancelled it.",
+  };
   await talk.say(confirmation, 'alarm:set');
   await warnOfLimits(mayNotify && isWithSystem, talk, context);
 }

@@ -1,18 +1,39 @@
 import { addSeconds } from 'date-fns/addSeconds';
 import { isTimerLength } from '@/alarms/alarm';
 import { labelIn } from '@/alarms/labels';
-import { readDuration } from '@/alarms/readDuration';
+import { readDuration, readMinutes } from '@/alarms/readDuration';
 import { spokenDuration } from '@/alarms/wording';
+import type { Talk } from '@/conversation/talk';
 import { containing, startingWith } from '@/lib/phrases';
 import { capitalise } from '@/lib/text';
 import type { Command } from '../command';
-import { askDuration, MERELY_MENTIONS, schedule, TIMER_LIMITS } from './scheduling';
+import type { CommandContext } from '../context';
+import { ALARM_OR_TIMER, asksToSet, TIMER } from './alarmPhrases';
+import { askDuration, schedule, TIMER_LIMITS } from './scheduling';
 
-const TIMER = containing('(timer|countdown)', '(count|counting) down', '(start|begin) timing');
+const COUNT_DOWN = containing('(count|counting) down', '(start|begin) timing');
 const WITH_A_LENGTH = startingWith(
   '(time|set|start|count)',
   '(tell me|let me know) (when|in|after)',
 );
+
+async function startTimer(
+  timer: { id: string; label: string; seconds: number },
+  talk: Talk,
+  context: CommandContext,
+) {
+  const { label, seconds } = timer;
+  if (!isTimerLength(seconds)) return talk.say(TIMER_LIMITS, 'sorry');
+  context.thread.amend = (correction) => {
+    const instead = labelIn(correction) ? undefined : readMinutes(correction);
+    return instead
+      ? (again) => startTimer({ ...timer, seconds: instead }, again, context)
+      : undefined;
+  };
+  const fireAt = addSeconds(Date.now(), seconds).toISOString();
+  const confirmation = capitalise(`${label} timer set for ${spokenDuration(seconds)}.`.trim());
+  await schedule({ ...timer, kind: 'timer', fireAt }, confirmation, talk, context);
+}
 
 export const setTimer: Command<{ seconds?: number; label: string }> = {
   kind: 'setTimer',
@@ -26,18 +47,16 @@ export const setTimer: Command<{ seconds?: number; label: string }> = {
     },
   ],
   match({ text, plain }) {
-    const namesTimer = TIMER.test(plain) && !MERELY_MENTIONS.test(plain);
-    if (!namesTimer && !WITH_A_LENGTH.test(plain)) return undefined;
-    const seconds = readDuration(text);
-    if (!namesTimer && (seconds === undefined || /alarm|remind/.test(plain))) return undefined;
-    return { seconds, label: labelIn(text) };
+    const namesTimer = TIMER.test(plain) || COUNT_DOWN.test(plain);
+    const impliesTimer =
+      WITH_A_LENGTH.test(plain) && !ALARM_OR_TIMER.test(plain) && readDuration(text);
+    return (namesTimer || impliesTimer) && asksToSet(plain)
+      ? { seconds: readDuration(text), label: labelIn(text) }
+      : undefined;
   },
   async run({ seconds: said, label }, talk, context) {
     const seconds = said ?? (await askDuration('For how long?', talk));
     if (seconds === undefined) return talk.say("I haven't set a timer.", 'calm');
-    if (!isTimerLength(seconds)) return talk.say(TIMER_LIMITS, 'sorry');
-    const fireAt = addSeconds(Date.now(), seconds).toISOString();
-    const confirmation = capitalise(`${label} timer set for ${spokenDuration(seconds)}.`.trim());
-    await schedule({ kind: 'timer', label, seconds, fireAt }, confirmation, talk, context);
+    await startTimer({ id: context.services.device.newId(), label, seconds }, talk, context);
   },
 };

@@ -1,5 +1,5 @@
 import { isRinging, isTimerLength, SNOOZE_S } from '@/alarms/alarm';
-import { readDuration } from '@/alarms/readDuration';
+import { readMinutes } from '@/alarms/readDuration';
 import { spokenDuration } from '@/alarms/wording';
 import { containing, startingWith } from '@/lib/phrases';
 import type { Command } from '../command';
@@ -28,7 +28,7 @@ export const snooze: Command<{ seconds: number }> = {
   ],
   match({ text, plain }) {
     if (!SNOOZE.test(plain) || NOT_ASKING.test(plain)) return undefined;
-    return { seconds: readDuration(text) ?? readDuration(`${text} minutes`) ?? SNOOZE_S };
+    return { seconds: readMinutes(text) ?? SNOOZE_S };
   },
   async run({ seconds }, talk, { stores, alarmClock }) {
     const ringing = stores.alarms.getState().filter(isRinging);

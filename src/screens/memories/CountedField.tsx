@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { TextField, type TextFieldProps } from '@/components/TextField';
 import { space } from '@/components/theme/tokens';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { counted } from '@/lib/text';
 import { lengthOf } from '@/memories/memory';
 
@@ -21,6 +22,7 @@ interface Props extends TextFieldProps {
 export function CountedField({ limit, wasSubmitted, ...field }: Props) {
   const length = lengthOf(field.value.trim());
   const problem = length > 0 || wasSubmitted ? problemWith(field.value, limit) : undefined;
+  useAnnouncement(problem);
   return (
     <View style={styles.field}>
       <View style={styles.line}>

@@ -24,7 +24,7 @@ function Sheet({ request, answer }: ConsentQuestion) {
   useBackButton(cancel);
 
   return (
-    <View role="dialog" aria-modal style={StyleSheet.absoluteFill}>
+    <View role="dialog" accessibilityViewIsModal style={StyleSheet.absoluteFill}>
       <Pressable
         role="button"
         aria-label="Close without sending"

@@ -31,7 +31,7 @@ function Ringing({ alarms }: { alarms: Alarm[] }) {
   }, [face]);
 
   return (
-    <Appear role="alertdialog" aria-modal style={StyleSheet.absoluteFill}>
+    <Appear role="alertdialog" accessibilityViewIsModal style={StyleSheet.absoluteFill}>
       <Screen>
         <LivingFace isActive style={styles.face} />
         <ScreenFooter>

@@ -9,6 +9,8 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
+import { isRinging } from '@/alarms/alarm';
+import { Behind } from '@/components/Behind';
 import { ConfirmProvider } from '@/components/Confirm';
 import { colors } from '@/components/theme/tokens';
 import { useCompanion } from '@/components/useCompanion';
@@ -17,9 +19,11 @@ import { RingingAlarm } from './RingingAlarm';
 import { Toasts } from './Toasts';
 
 export function RootLayout() {
-  const { stores, isLoaded } = useCompanion();
+  const { stores, consent, isLoaded } = useCompanion();
   const [hasFonts, fontError] = useFonts({ Nunito_500Medium, Nunito_700Bold, Nunito_800ExtraBold });
   const isOnboarded = useStore(stores.settings, (settings) => settings.onboarded);
+  const isAskingConsent = useStore(consent.question, Boolean);
+  const isAlarmRinging = useStore(stores.alarms, (alarms) => alarms.some(isRinging));
   const isReady = useStore(isLoaded) && (hasFonts || fontError !== null);
 
   useEffect(() => {
@@ -30,16 +34,18 @@ export function RootLayout() {
   return (
     <GestureHandlerRootView style={styles.app}>
       <StatusBar style="light" />
-      <ConfirmProvider>
-        <Stack screenOptions={{ headerShown: false, contentStyle: styles.app }}>
-          <Stack.Protected guard={isOnboarded}>
-            <Stack.Screen name="index" />
-          </Stack.Protected>
-          <Stack.Protected guard={!isOnboarded}>
-            <Stack.Screen name="onboarding" />
-          </Stack.Protected>
-        </Stack>
-      </ConfirmProvider>
+      <Behind isCovered={isAskingConsent || isAlarmRinging}>
+        <ConfirmProvider>
+          <Stack screenOptions={{ headerShown: false, contentStyle: styles.app }}>
+            <Stack.Protected guard={isOnboarded}>
+              <Stack.Screen name="index" />
+            </Stack.Protected>
+            <Stack.Protected guard={!isOnboarded}>
+              <Stack.Screen name="onboarding" />
+            </Stack.Protected>
+          </Stack>
+        </ConfirmProvider>
+      </Behind>
       <Toasts />
       <ConsentSheet />
       <RingingAlarm />

@@ -10,6 +10,7 @@ import { IconButton } from '@/components/IconButton';
 import { Appear } from '@/components/motion/Appear';
 import { Row } from '@/components/Row';
 import { colors, radius, sizes, space } from '@/components/theme/tokens';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { useCaption } from '@/components/useCaption';
 import { useCompanion } from '@/components/useCompanion';
 
@@ -21,6 +22,7 @@ export function Toasts() {
   const companion = useCompanion();
   const notice = useStore(companion.notice);
   const { isListening, words } = useCaption();
+  useAnnouncement(notice);
   const showsTalk = !SHOWS_THE_FACE.test(usePathname()) && words !== '';
 
   return (

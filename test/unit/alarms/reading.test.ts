@@ -52,3 +52,9 @@ test('an alarm keeps its hour on the night the clocks change', () => {
     '2027-03-28T05:00:00.000Z',
   );
 });
+
+test('at half past midnight, "tomorrow at 7" is the coming morning', () => {
+  expect(nextAlarmTime('tomorrow at 7', new Date(2027, 0, 8, 0, 30))).toEqual(
+    new Date(2027, 0, 8, 7),
+  );
+});

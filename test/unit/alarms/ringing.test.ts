@@ -59,3 +59,17 @@ test('after a restart the system is given the stored alarms again', async () => 
   await desk.restart();
   expect(lockScreen.getState()).toMatchObject([{ title: '7 am alarm' }]);
 });
+
+test('a timer that nobody answered leaves a notice', async () => {
+  const desk = await openRingingDesk();
+  await pass(2 * MINUTE_MS);
+  expect(desk.notice.getState()).toBe('Your tea timer went off earlier.');
+});
+
+test('"turn the alarm off" silences a ringing timer, and spares tomorrow\'s alarm', async () => {
+  const desk = await openDesk();
+  await desk.ask('alarm for 7 am', 'set a timer for 10 seconds');
+  await pass(15_000);
+  await desk.answer('turn the alarm off');
+  expect(desk.stores.alarms.getState()).toMatchObject([{ kind: 'alarm' }]);
+});

@@ -91,3 +91,32 @@ test('only the first alarm mentions the silent switch', async () => {
   await desk.ask('alarm for 7 am', 'alarm for 8 am');
   expect(desk.spoken().filter((line) => line.includes('silent switch'))).toHaveLength(1);
 });
+
+test.each([
+  'when does my timer end',
+  "I don't want to cancel the timer",
+  'cancel all timers except the tea',
+  'subtract 2 minutes from the timer',
+  "don't wake me at 7",
+  'my alarm goes off at 6',
+])('"%s" neither sets nor cancels anything', async (words) => {
+  const desk = await openDesk();
+  await desk.ask('a tea timer for 3 minutes', words);
+  expect(onLockScreen(desk)).toEqual(['Tea timer']);
+});
+
+test('a reminder that shares one word with the request is not cancelled', async () => {
+  const desk = await openDesk();
+  await desk.ask('remind me to call Sam at 5', 'cancel the reminder to call mum');
+  expect(onLockScreen(desk)).toHaveLength(1);
+});
+
+test.each([
+  ['set a timer for 50 minutes', 'no, 15 minutes', ['15 minute timer']],
+  ['set an alarm for 7', 'actually make it 7 am', ['7 am alarm']],
+  ['set an alarm for 7', 'cancel that', []],
+])('"%s" followed by "%s" leaves %j', async (request, correction, left) => {
+  const desk = await openDesk();
+  await desk.ask(request, correction);
+  expect(onLockScreen(desk)).toEqual(left);
+});

@@ -101,3 +101,20 @@ test('a turn that is far too long is refused', async () => {
   desk.report('remember this '.repeat(50));
   expect(await desk.reply()).toMatch(/more than I can take in/);
 });
+
+test('a final result that starts afresh keeps the half before it', async () => {
+  const desk = await openListeningDesk();
+  desk.report('remember my locker is');
+  await pass(1200);
+  desk.report('218', true);
+  expect(desk.state().transcript).toBe('remember my locker is 218');
+});
+
+test('the same words a minute later are a new request, with no final between them', async () => {
+  const desk = await openDesk();
+  for (let time = 0; time < 2; time += 1) {
+    desk.phone.recogniser.report('hey Pistachio what time is it');
+    await pass(60_000);
+  }
+  expect(desk.spoken()).toEqual(["It's 2 pm.", "It's 2:01 pm."]);
+});

@@ -92,3 +92,27 @@ test('a birthday is greeted once that day, across a restart', async () => {
   await pass(MINUTE_MS);
   expect(desk.spoken().filter((line) => line === 'Happy birthday, Sam!')).toHaveLength(1);
 });
+
+test.each([
+  ['when is my birthday', 'my birthday is 4 May', 'birthday: 4 May'],
+  ['what does Ana like', 'she likes lilies', 'Ana likes: lilies'],
+  ["what's my name", "I'm Sam", 'name: Sam'],
+])('asked "%s", it learns from the whole sentence "%s"', async (question, answer, fact) => {
+  const desk = await openDesk();
+  await desk.ask(question);
+  await desk.answer(answer);
+  expect(desk.facts()).toEqual([fact]);
+});
+
+test('a person is found by their name or by who they are', async () => {
+  const desk = await openDesk();
+  await desk.ask('remember my wife is Sarah', "remember Sarah's birthday is 3 June");
+  expect(await desk.ask("when is my wife's birthday")).toBe("Sarah's birthday is 3 June.");
+});
+
+test("the owner's allergy is no answer about someone called Will", async () => {
+  const desk = await openDesk();
+  expect(await desk.ask("remember I'm allergic to nuts", 'is Will allergic to nuts')).not.toContain(
+    'nuts',
+  );
+});

@@ -13,6 +13,8 @@ test.each([
   ['remember my motto is less is more', 'motto: less is more'],
   ["don't forget my locker is two one eight", 'locker: 218'],
   ['remember I have a haircut tomorrow', 'haircut: on 8 January'],
+  ['remember I took my pills this morning', 'I took: my pills on 7 January in the morning'],
+  ['remember to say thank you', 'to do: say thank you'],
   ['remember my café is 東京 Zoë 🍣', 'café: 東京 Zoë 🍣'],
 ])('"%s" is stored as "%s"', async (request, fact) => {
   const desk = await openDesk();
@@ -71,22 +73,16 @@ test.each([
   expect(desk.facts()).toEqual(facts);
 });
 
-test('"no, it\'s 5 May" corrects what was just stored', async () => {
+test('two facts in one breath are two memories', async () => {
   const desk = await openDesk();
-  await desk.ask('remember my birthday is 4 May', "no, it's May 5th");
-  expect(desk.facts()).toEqual(['birthday: 5 May']);
+  await desk.ask('remember my keys are on the table and my wallet is in the car');
+  expect(desk.facts()).toEqual(['keys: on the table', 'wallet: in the car']);
 });
 
-test('a correction after a change of subject changes nothing', async () => {
+test('it offers to keep a replaced value that could still be true', async () => {
   const desk = await openDesk();
-  await desk.ask('remember my birthday is 4 May', "what's the date", "no, it's 5 May");
-  expect(desk.facts()).toEqual(['birthday: 4 May']);
-});
-
-test('"undo that" brings back the value that was replaced', async () => {
-  const desk = await openDesk();
-  await desk.ask('remember my locker is 218', 'remember my locker is 9', 'undo that');
-  expect(desk.facts()).toEqual(['locker: 218']);
+  await desk.ask('remember my flight is BA249', 'remember my flight is on Friday', 'yes');
+  expect(desk.facts()).toEqual(['flight: on Friday', 'flight: BA249']);
 });
 
 test("a visitor's hello does not replace the owner's name", async () => {

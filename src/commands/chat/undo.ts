@@ -3,7 +3,7 @@ import { whenSaid, type Command } from '../command';
 
 const UNDO = exactly(
   '[no|wait|oops|actually] undo [that|it|this]',
-  '[no|wait|oops|actually] (scratch that|take that back|change it back)',
+  '[no|wait|oops|actually] (scratch that|cancel that|delete that|do not save that|take that back|change it back)',
 );
 
 export const undo: Command = {
@@ -20,7 +20,7 @@ export const undo: Command = {
   match: whenSaid(UNDO),
   async run(_, talk, { thread }) {
     const change = thread.undo;
-    if (!change) return talk.say("I can only undo a memory that I've just saved.", 'shy');
+    if (!change) return talk.say("There's nothing that I can undo just now.", 'shy');
     await change.run();
     thread.undo = undefined;
     await talk.say(change.confirmation, 'calm');
