@@ -2,7 +2,7 @@ import type { FaceSighting, FaceTracker } from '@/services/faceTracker';
 
 const FRAME_MS = 100;
 
-export interface FaceTrackerStandIn extends FaceTracker {
+interface FaceTrackerStandIn extends FaceTracker {
   show(face: FaceSighting | undefined): void;
   isWatching(): boolean;
 }

@@ -6,7 +6,7 @@ import type { SamplesListener, SoundClassifier } from '@/services/soundClassifie
 const CLASS_COUNT = 521;
 const CONFIDENCE = 0.9;
 
-export interface SoundClassifierStandIn extends SoundClassifier {
+interface SoundClassifierStandIn extends SoundClassifier {
   /** Makes a noise in the room, which the model then takes for this sound. */
   make(sound: EverydaySound): void;
   isListening(): boolean;

@@ -2,7 +2,7 @@ import { nameKey } from '@/lookup/cities/nameKey';
 
 import type { ReadSource } from './files';
 
-export interface SourceCountry {
+interface SourceCountry {
   name: string;
   capital: string;
   continent: string;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-export const SHORTEST_TIMER_S = 1;
-export const LONGEST_TIMER_S = 24 * 60 * 60;
+const SHORTEST_TIMER_S = 1;
+const LONGEST_TIMER_S = 24 * 60 * 60;
 export const SNOOZE_S = 5 * 60;
 /** iOS keeps only 64 scheduled notifications, and drops the rest without a word. */
 export const MAX_ALARMS = 50;

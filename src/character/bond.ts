@@ -29,7 +29,7 @@ export const bondSchema = z.object({
   lastInteraction: z.iso.datetime().nullable(),
 });
 
-export type Bond = z.infer<typeof bondSchema>;
+type Bond = z.infer<typeof bondSchema>;
 
 export const NEW_BOND: Bond = { points: 0, pointsThatDay: 0, lastInteraction: null };
 

@@ -4,7 +4,7 @@ import type { ChatMessage, Engine } from '@/services/engine';
 const MAX_REPLY_TOKENS = 200;
 
 /** How long a model may take to load, and then over any one word, before it counts as hung. */
-export const HANG_MS = 20 * SECOND_MS;
+const HANG_MS = 20 * SECOND_MS;
 
 /** The engine writes at its own pace; its text waits here until the reader is ready for it. */
 export async function* streamReply(

@@ -9,7 +9,7 @@ const UNANSWERED_MS = 2 * MINUTE_MS;
 const rule = z.enum(['ask', 'always']);
 export const consentRulesSchema = z.object({ chat: rule, vision: rule, search: rule });
 
-export type ConsentRules = z.infer<typeof consentRulesSchema>;
+type ConsentRules = z.infer<typeof consentRulesSchema>;
 export const ALWAYS_ASK: ConsentRules = { chat: 'ask', vision: 'ask', search: 'ask' };
 
 /** Everything that would leave the phone. */

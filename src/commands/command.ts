@@ -10,7 +10,7 @@ export interface Help {
   group: (typeof GROUPS)[number];
   title: string;
   face: ExpressionTag;
-  examples: string[];
+  examples: [string, ...string[]];
   /** Puts the row at the top of its group. */
   isMain?: boolean;
   /** Gives the row a Start button, which runs its first example. */

@@ -2,7 +2,7 @@ import { commands } from './commands';
 import { hear } from './heard';
 
 /** The kind of a request, with the details that its command found in the words. */
-export interface Request {
+interface Request {
   kind: string;
 }
 

@@ -8,9 +8,8 @@ export function Card({ heading, children }: { heading?: string; children: ReactN
   const rows = Children.toArray(children);
   return (
     <View>
-      {heading && <CardHeading>{heading}</CardHeading>}
       {Children.map(rows, (row, index) => (
-        <CardSlice isFirst={index === 0} isLast={index === rows.length - 1}>
+        <CardSlice heading={heading} isFirst={index === 0} isLast={index === rows.length - 1}>
           {row}
         </CardSlice>
       ))}
@@ -18,24 +17,32 @@ export function Card({ heading, children }: { heading?: string; children: ReactN
   );
 }
 
-export function CardHeading({ children }: { children: string }) {
-  return (
-    <Text role="heading" type="label" color="softText" style={styles.heading}>
-      {children}
-    </Text>
-  );
+/** A card as the items of a long list, which draws a CardSlice for only those in view. */
+export function slicesOf<T>(heading: string, entries: T[]) {
+  return entries.map((entry, index) => {
+    const isLast = index === entries.length - 1;
+    return { entry, heading, isFirst: index === 0, isLast, gapBelow: isLast ? space.lg : 0 };
+  });
 }
 
 interface SliceProps {
+  heading: string | undefined;
   isFirst: boolean;
   isLast: boolean;
+  gapBelow?: number;
   children: ReactNode;
 }
 
-/** One row's share of a card, so that a long list can draw only the rows in view. */
-export function CardSlice({ isFirst, isLast, children }: SliceProps) {
+export function CardSlice({ heading, isFirst, isLast, gapBelow, children }: SliceProps) {
   return (
-    <View style={[styles.slice, isFirst && styles.first, isLast && styles.last]}>{children}</View>
+    <View style={{ paddingBottom: gapBelow }}>
+      {isFirst && heading && (
+        <Text role="heading" type="label" color="softText" style={styles.heading}>
+          {heading}
+        </Text>
+      )}
+      <View style={[styles.slice, isFirst && styles.first, isLast && styles.last]}>{children}</View>
+    </View>
   );
 }
 

@@ -10,8 +10,8 @@ type MicrophoneStatus = 'off' | 'on' | MicrophoneProblem;
 
 const FIRST_RETRY_MS = 100;
 const LONGEST_RETRY_MS = 30 * SECOND_MS;
-const HEALTHY_RUN_MS = 3 * SECOND_MS;
-const FAILURES_TO_REPORT = 5;
+const HEALTHY_RUN_MS = 6 * SECOND_MS;
+const FAILURES_TO_REPORT = 6;
 
 /** Keeps the recogniser running for as long as it is wanted, and knows why when it cannot. */
 export function createMicrophone(
@@ -76,5 +76,3 @@ export function createMicrophone(
     },
   };
 }
-
-export type Microphone = ReturnType<typeof createMicrophone>;

@@ -2,7 +2,7 @@ import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { startOfDay } from 'date-fns/startOfDay';
 import { withDigits } from './numbers';
 
-export interface CalendarDate {
+interface CalendarDate {
   day: number;
   /** From 0, as in Date. */
   month: number;

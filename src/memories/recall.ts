@@ -13,7 +13,7 @@ const MENTIONS_PLACE = containing(
   '(room|floor|level|street|road|lane|avenue|drawer|shelf|cupboard|box|bag|desk|kitchen|garage|shed|attic)',
 );
 
-export interface Recollection {
+interface Recollection {
   /** These answer the question as it was put. */
   answers: Memory[];
   /** These would answer it if it were more exact: "my password" may be the wifi password. */

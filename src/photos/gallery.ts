@@ -8,7 +8,7 @@ export const photoSchema = z.object({
   takenAt: z.iso.datetime(),
 });
 
-export type Photo = z.infer<typeof photoSchema>;
+type Photo = z.infer<typeof photoSchema>;
 
 export function createGallery(store: Saved<Photo[]>, files: PhotoFiles, newId: () => string) {
   const uriOf = (photo: Photo) => files.uriOf(photo.fileName);

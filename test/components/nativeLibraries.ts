@@ -27,6 +27,7 @@ jest.doMock('expo', () => ({
 }));
 jest.doMock('expo-contacts', () => ({ ContactField: {} }));
 jest.doMock('expo-notifications', () => ({ setNotificationHandler() {} }));
+jest.doMock('expo-speech', () => ({ getAvailableVoicesAsync: async () => [] }));
 jest.doMock('expo-audio', () => ({ async setAudioModeAsync() {} }));
 jest.doMock('expo-speech-recognition', () => ({
   ExpoSpeechRecognitionModule: { addListener() {}, setCategoryIOS() {} },

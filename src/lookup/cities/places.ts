@@ -2,7 +2,7 @@ import type { Atlas, Town } from './atlas';
 import { nameKey } from './nameKey';
 
 /** A place as it was asked for, with the town that stands for it. */
-export interface Place {
+interface Place {
   kind: 'town' | 'state' | 'country';
   town: Town;
 }

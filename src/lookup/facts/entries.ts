@@ -14,7 +14,7 @@ export const KINDS = {
 } as const;
 type Kind = keyof typeof KINDS;
 
-export interface Entry {
+interface Entry {
   spelling: string;
   /** A whole sentence for a name; a definition for a word. */
   text: string;

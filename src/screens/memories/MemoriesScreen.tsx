@@ -5,7 +5,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { CardHeading, CardSlice } from '@/components/Card';
+import { CardSlice } from '@/components/Card';
 import { Header } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
 import { Phrase } from '@/components/Phrase';
@@ -22,7 +22,7 @@ import { searchMemories } from '@/memories/find';
 import type { Memory } from '@/memories/memory';
 import { isQuoted } from '@/memories/values';
 import { iconFor } from './iconFor';
-import { listItems, type MemoryItem } from './listItems';
+import { listItems, whenIs } from './listItems';
 
 export function MemoriesScreen() {
   const memories = useStore(useCompanion().stores.memories);
@@ -74,8 +74,12 @@ function MemoryList({ memories }: { memories: Memory[] }) {
         <FlashList
           testID="memory-list"
           data={items}
-          keyExtractor={({ memory }) => memory.id}
-          renderItem={({ item }) => <MemoryRow {...item} />}
+          keyExtractor={({ entry }) => entry.memory.id}
+          renderItem={({ item: { entry, ...slice } }) => (
+            <CardSlice {...slice}>
+              <MemoryRow {...entry} />
+            </CardSlice>
+          )}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.list}
@@ -96,33 +100,27 @@ function MemoryList({ memories }: { memories: Memory[] }) {
   );
 }
 
-function MemoryRow({ memory, heading, isLast, when }: MemoryItem) {
+function MemoryRow({ memory, days }: { memory: Memory; days: number | undefined }) {
   return (
-    <View style={isLast && styles.cardEnd}>
-      {heading && <CardHeading>{heading}</CardHeading>}
-      <CardSlice isFirst={heading !== undefined} isLast={isLast}>
-        <LinkRow
-          icon={iconFor(memory)}
-          overline={capitalise(memory.key)}
-          title={isQuoted(memory.key) ? memory.value : capitalise(memory.value)}
-          titleLines={2}
-          trailing={
-            when && (
-              <Text type="caption" color="gold">
-                {when}
-              </Text>
-            )
-          }
-          onPress={() => router.push(`/memories/${memory.id}`)}
-        />
-      </CardSlice>
-    </View>
+    <LinkRow
+      icon={iconFor(memory)}
+      overline={capitalise(memory.key)}
+      title={isQuoted(memory.key) ? memory.value : capitalise(memory.value)}
+      titleLines={2}
+      trailing={
+        days !== undefined && (
+          <Text type="caption" color="gold">
+            {whenIs(days)}
+          </Text>
+        )
+      }
+      onPress={() => router.push(`/memories/${memory.id}`)}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   list: { paddingHorizontal: space.lg, paddingTop: space.sm },
-  cardEnd: { paddingBottom: space.lg },
   footer: { paddingBottom: space.xl },
 });

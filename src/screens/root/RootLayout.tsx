@@ -2,7 +2,7 @@ import { Nunito_500Medium } from '@expo-google-fonts/nunito/500Medium';
 import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
 import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
+import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
@@ -18,10 +18,11 @@ import { ConsentSheet } from './ConsentSheet';
 import { RingingAlarm } from './RingingAlarm';
 import { Toasts } from './Toasts';
 
+const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } };
+
 export function RootLayout() {
   const { stores, consent, isLoaded } = useCompanion();
   const [hasFonts, fontError] = useFonts({ Nunito_500Medium, Nunito_700Bold, Nunito_800ExtraBold });
-  const isOnboarded = useStore(stores.settings, (settings) => settings.onboarded);
   const isAskingConsent = useStore(consent.question, Boolean);
   const isAlarmRinging = useStore(stores.alarms, (alarms) => alarms.some(isRinging));
   const isReady = useStore(isLoaded) && (hasFonts || fontError !== null);
@@ -36,20 +37,29 @@ export function RootLayout() {
       <StatusBar style="light" />
       <Behind isCovered={isAskingConsent || isAlarmRinging}>
         <ConfirmProvider>
-          <Stack screenOptions={{ headerShown: false, contentStyle: styles.app }}>
-            <Stack.Protected guard={isOnboarded}>
-              <Stack.Screen name="index" />
-            </Stack.Protected>
-            <Stack.Protected guard={!isOnboarded}>
-              <Stack.Screen name="onboarding" />
-            </Stack.Protected>
-          </Stack>
+          <Routes />
         </ConfirmProvider>
       </Behind>
       <Toasts />
       <ConsentSheet />
       <RingingAlarm />
     </GestureHandlerRootView>
+  );
+}
+
+function Routes() {
+  const isOnboarded = useStore(useCompanion().stores.settings, (settings) => settings.onboarded);
+  return (
+    <ThemeProvider value={THEME}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={isOnboarded}>
+          <Stack.Screen name="index" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isOnboarded}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+      </Stack>
+    </ThemeProvider>
   );
 }
 

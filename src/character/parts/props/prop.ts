@@ -1,7 +1,7 @@
 import { group, WHOLE_FACE, type Drawing, type Point } from '../drawing';
 
 /** Something in the air, which stays put as the head moves. It pops out from `at`. */
-export type Prop = { at: Point; reach: Point; drawing: Drawing };
+type Prop = { at: Point; reach: Point; drawing: Drawing };
 
 /** Floats above the right eye, and is drawn about its own middle. */
 export function overhead(...parts: Drawing[]): Prop {
