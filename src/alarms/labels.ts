@@ -17,7 +17,8 @@ const REQUEST_WORD = exactly(
   '(set|start|create|make|add|put|give|schedule|begin|turn|run|running|go|goes|off|ring|sound|extend)',
   '(cancel|delete|remove|stop|clear|erase|disable|dismiss|end|kill|silence|mute|forget|rid|shut)',
   '(i|me|my|you|your|it|to|that|there|do|does|did|is|are|be|have|has|will|would|can|could|may|let|us)',
-  '(need|want|like|must|please|remember|remind|wait|sorry|mean|existing|active|scheduled)',
+  '(need|want|like|must|please|remember|remind|ping|beep|buzz|passed)',
+  '(wait|sorry|mean|existing|active|scheduled)',
   '(new|another|more|extra|current|all|any|both|now|right|from|not|no)',
   '(how|what|when|which|long|longer|much|many|left|remaining|until|show|list|tell|check|know|see|got)',
 );

@@ -18,7 +18,7 @@ const OPENINGS = [
   'please|kindly|just|now|so|and|also|well|oh|ok|okay|yeah|alright|anyway|by the way|hey|pistachio',
   'sorry|excuse me|actually|oops',
   '(?:no|wait|right)(?=,? (?:remember|forget|set|cancel|call|what|when|where) )',
-  '(?:can|could|would|will) you',
+  '(?:can|could|would|will) you(?: possibly| be able to)?',
   "i(?: would|'?d) like (?:for )?you to|i (?:want|need) you to|go ahead and",
 ];
 const OPENING = new RegExp(`^(?:(?:${OPENINGS.join('|')})[,.!]? )+`, 'i');

@@ -5,7 +5,7 @@ import { OutOfReachError } from '@/lookup/lookups';
 import { commands } from './commands';
 import type { CommandContext, Thread } from './context';
 import { hear } from './heard';
-import { parseCommand } from './parseCommand';
+import { isLooseTalk, parseCommand } from './parseCommand';
 
 const ASKS_SOMETHING = startingWith(
   '(what|when|where|who|why|how|which|tell|explain|let us)',
@@ -41,11 +41,9 @@ export function createResponder(
     respond,
     dropThread,
     classify(text) {
-      const { kind } = parseCommand(text, new Date());
-      if (kind === 'repeat') return 'repeat';
-      const isLooseTalk =
-        ['question', 'correct'].includes(kind) && !ASKS_SOMETHING.test(hear(text).plain);
-      return isLooseTalk ? 'other' : 'request';
+      const request = parseCommand(text, new Date());
+      if (request.kind === 'repeat') return 'repeat';
+      return isLooseTalk(request) && !ASKS_SOMETHING.test(hear(text).plain) ? 'other' : 'request';
     },
   };
 }

@@ -2,7 +2,7 @@ import { containing, exactly } from '@/lib/phrases';
 import { whenSaid, type Command } from '../command';
 
 const SUBJECTS =
-  '(things?|questions|subjects|topics|tasks|areas|commands|skills|stuff|information)';
+  '(things?|questions|subjects|topics|tasks|areas|commands|skills|features|functions|information)';
 
 const I_CAN = '(can i|i can|could i|may i|i may|should i|i should|am i able to|am i allowed to)';
 
@@ -17,8 +17,8 @@ const WHAT_CAN_IT_DO = containing(
   `${SUBJECTS} [_] [_] [_] [_] [_] (ask|asked)`,
   `(kinds?|types?|sorts?) of (questions?|queries|subjects|topics|commands)`,
   '(your|list of|voice) (capabilities|abilities|skills|features|functions|commands|expertise)',
-  '(what|how) (are you|you are) (capable|able|good|useful|familiar|knowledgeable|programmed|designed)',
-  'what do you (do|know|know about) $',
+  '(what|how) (are you|you are) [actually] (capable|able|good|useful|familiar|knowledgeable|programmed|designed)',
+  'what [else] [do] you (do|know|know about) $',
   'how * (use you|you to help|you work|you be of) [me|help|service] $',
   '(ask you|help me with|help with) [about] anything',
 );

@@ -6,8 +6,9 @@ const AGAIN = '(again|over|once more|one more time|another time)';
 const ASKS_AGAIN = containing(
   `(say|tell me|ask|ask me|hear|go over|run) (that|it|this|the question|what you said) [by me|to me] ${AGAIN}`,
   '(repeat|repeating|restate) [over|back|for me] (that|it|yourself|what you|your)',
-  '(repeat|restate) the [last] (question|answer|thing|sentence|part|words)',
-  'i (did not|could not|can not) [quite] (hear|catch|get|understand) (that|you|it|what you)',
+  '(repeat|restate) the [last|previous] (question|answer|message|thing|sentence|part|words)',
+  '(did not|could not|can not) [quite] (hear|catch|get|understand) (that|you|it|what you)',
+  '(get|have|give me) that [answer] (again|once more|one more time)',
   'i missed (that|what you)',
   'come again',
 );

@@ -7,7 +7,7 @@ const LONGEST_NAME_WORDS = 3;
 const ASKS_TO_BE_CALLED = endingWith(
   '(call|calling) me [by the name|by my name|is] *',
   '(refer to|referring to|address|speak to|know) me (as|by the name|by) *',
-  '(to be|rather be) (called|known as|addressed as|referred to as) [by] *',
+  '(to be|rather be|being) (called|known as|addressed as|referred to as) [by] *',
   '(change|set|update|save) my name (to|as) *',
   '(prefer|like|want) to go by *',
   'name (i go by|to call me) is *',
@@ -18,7 +18,7 @@ const DIRECT = startingWith(
   'i (want|like|prefer|would like) to (be|go)',
 );
 const INTRODUCES = exactly(
-  "[hi|hello] my [first] (name is|name's|names) *",
+  "[hi|hello] [my|the] [first] (name is|nickname is|name's|names) *",
   "(i go by|i am called|i'?m called) [the name] [of] *",
   '* is my name',
   "(hi|hello) (i am|i'?m) *",
@@ -35,7 +35,8 @@ const NOT_A_NAME = startingWith(
 const NOT_TELLING = /^(what|who|why|do|did|is|are|tell me)\b|\b(don't|do not|never|stop|what)\b/i;
 
 const ASKING = containing(
-  '(what|which|how|know|remember|recall|say|tell me|guess|do you|is there)',
+  '(what|which|who|how|know|remember|recall|say|tell me|guess|read|state|confirm)',
+  '(do|did|have) you',
 );
 const OWN_NAME = containing(
   'my [first|full|current|saved] name',

@@ -21,6 +21,7 @@ const TIME_LEFT = containing(
   'how much (longer|more|more time|is left) [is left|is there|do i have|to go] $',
   '(time left|time remaining|remaining time|minutes left)',
   'how long on (the|my)',
+  '(when|what time) are you waking me',
   'is anything (counting down|set|running) $',
 );
 

@@ -8,14 +8,15 @@ import { spokenTime } from '@/lib/time';
 import { timeIn } from '@/lookup/cities/localTime';
 import type { Command } from '../command';
 
-const TELL_ME = '(what is|what will be|me|know|have|have you|got|check|say|need|want|look up|find)';
+const TELL_ME =
+  '(what is|what was|what will be|me|know|have|have you|got|check|say|need|want|look up|find)';
 const DAY = '(date|day|day of the week|day of the month|month|year)';
 
 const ASKS_TIME = containing(
   'what time [now|of day] (is it|it is|do you have|have you got|would it be)',
   `${TELL_ME} [the] [exact|present] time (now|right now|today|in|at the moment|currently|here|and date)`,
   `${TELL_ME} the [exact|present] (time|hour) $`,
-  'what the time is',
+  '(what the time is|what hour is it|how late is it)',
   '(current|local) [_] time',
   'time * (time zone|timezone)',
 );

@@ -8,7 +8,10 @@ import type { Command } from '../command';
 import { TIMER } from './alarmPhrases';
 import { askDuration, TIMER_LIMITS } from './scheduling';
 
-const MORE = containing('(add|extend|increase|lengthen|longer|more|extra|additional|another|plus)');
+const MORE = containing(
+  '(add|extend|increase|extending|prolong|bump|top up)',
+  '(lengthen|longer|more|extra|additional|another|plus)',
+);
 const NEW_TIMER = containing(
   '(a|an|another|new|add) [_] timer',
   '(a|an|another|new) _ (second|minute|hour) timer',

@@ -11,7 +11,7 @@ import { plainSpeech } from '@/lib/text';
 import { toSecondPerson } from '@/memories/wording';
 import type { Command } from '../command';
 import type { CommandContext } from '../context';
-import { ALARM, asksToSet } from './alarmPhrases';
+import { ALARM, asksToSet, onlyMentions } from './alarmPhrases';
 import { schedule } from './scheduling';
 
 const WAKE_ME = containing(
@@ -100,7 +100,7 @@ export const setAlarm: Command<AlarmRequest> = {
   match({ text, plain }) {
     const [reminder] = captured(REMINDER, text);
     const opening = reminder ? text.slice(0, text.search(REMINDER)) : text;
-    if (!asksToSet(plainSpeech(opening))) return undefined;
+    if (reminder ? onlyMentions(plainSpeech(opening)) : !asksToSet(plain)) return undefined;
     if (!reminder)
       return ALARM.test(plain) || WAKE_ME.test(plain)
         ? { time: text, label: labelIn(text) }

@@ -8,13 +8,13 @@ import { containing, startingWith } from '@/lib/phrases';
 import { capitalise } from '@/lib/text';
 import type { Command } from '../command';
 import type { CommandContext } from '../context';
-import { ALARM_OR_TIMER, asksToSet, TIMER } from './alarmPhrases';
+import { ALARM_OR_TIMER, asksToSet, onlyMentions, TIMER } from './alarmPhrases';
 import { askDuration, schedule, TIMER_LIMITS } from './scheduling';
 
 const COUNT_DOWN = containing('(count|counting) down', '(start|begin) timing');
 const WITH_A_LENGTH = startingWith(
   '(time|set|start|count)',
-  '(tell me|let me know) (when|in|after)',
+  '(tell me|let me know|ping me|beep|buzz) (when|in|after)',
 );
 
 async function startTimer(
@@ -48,11 +48,11 @@ export const setTimer: Command<{ seconds?: number; label: string }> = {
   ],
   match({ text, plain }) {
     const namesTimer = TIMER.test(plain) || COUNT_DOWN.test(plain);
-    const impliesTimer =
-      WITH_A_LENGTH.test(plain) && !ALARM_OR_TIMER.test(plain) && readDuration(text);
-    return (namesTimer || impliesTimer) && asksToSet(plain)
-      ? { seconds: readDuration(text), label: labelIn(text) }
-      : undefined;
+    const impliesTimer = WITH_A_LENGTH.test(plain) && !ALARM_OR_TIMER.test(plain);
+    if (!(namesTimer || impliesTimer) || onlyMentions(plain)) return undefined;
+    const seconds = readDuration(text);
+    const isMeant = seconds !== undefined || (namesTimer && asksToSet(plain));
+    return isMeant ? { seconds, label: labelIn(text) } : undefined;
   },
   async run({ seconds: said, label }, talk, context) {
     const seconds = said ?? (await askDuration('For how long?', talk));

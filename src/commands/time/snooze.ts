@@ -12,7 +12,7 @@ const SNOOZE = containing(
   '(stop|silence|quiet|hold|delay|postpone|turn off) [the|my|this] [alarm] (for|by) [another] _ (minutes|mins)',
 );
 const NOT_ASKING = startingWith(
-  '(do not|no|what|define)',
+  '(do not|no|what|define|is|why|the|that|it|my|he|she)',
   '(cancel|stop|disable|turn off) [the] snooze',
 );
 

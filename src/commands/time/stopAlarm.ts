@@ -11,13 +11,13 @@ import { ALARM_OR_TIMER } from './alarmPhrases';
 const MOST_NAMED = 3;
 
 const BARE_STOP = exactly(
-  '[wait|no|stop] [stop] (stop|cancel|enough|dismiss|silence|turn off|turn it off) [it|that] [now|right now]',
+  '[wait|no|stop] [stop] (stop|cancel|enough|dismiss|silence|turn off|turn it off) [it|that|ringing|beeping] [now|right now]',
 );
 const CANCELS = startingWith(
   `${I_WANT_TO} [_] (cancel|delete|remove|stop|clear|erase|disable|dismiss|deactivate|discontinue)`,
   `${I_WANT_TO} (end|halt|close|kill|silence|mute|quiet|skip|forget|scrap|quit|discard|terminate)`,
   `${I_WANT_TO} (eliminate|unset|cut|block|drop|ditch|abort|throw out|get rid of|do away with)`,
-  `${I_WANT_TO} (turn|switch|shut|take) [_] [_] [_] [_] (off|down)`,
+  `${I_WANT_TO} (turn|switch|shut|take|call) [_] [_] [_] [_] (off|down)`,
   '[i] (do not|no longer) (need|want) (the|my|that|an|a|any)',
   'no (need|more|alarms?|timers?)',
   '[all] (alarms?|timers?) (off|stop|cancel)',

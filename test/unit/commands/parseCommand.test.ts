@@ -38,3 +38,11 @@ test.each([
 test('no two commands share a kind', () => {
   expect(new Set(commands.map(({ kind }) => kind)).size).toBe(commands.length);
 });
+
+test.each([
+  ["the pasta's gone in, so set a timer for nine minutes", 'setTimer'],
+  ["I'm on holiday, cancel the school alarm", 'stopAlarm'],
+  ['if it breaks again, call the plumber', 'question'],
+])('after its reason, "%s" is a %s', (text, kind) => {
+  expect(kindOf(text)).toBe(kind);
+});
