@@ -20,7 +20,7 @@ export function RoomControls({ device, soundClassifier, faceTracker }: StandIns)
 
   function setHour(hour: number | undefined) {
     travelToHour(hour);
-    feelings.notice('attention');
+    feelings.record('attention');
   }
 
   return (

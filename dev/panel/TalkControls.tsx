@@ -19,6 +19,7 @@ const EXAMPLES = [
 export function TalkControls({ recogniser, voice }: StandIns) {
   const { stores, memoryBook, isLoaded } = useCompanion();
   const isReady = useStore(isLoaded);
+  const isOnboarded = useStore(stores.settings, (settings) => settings.onboarded);
   const spoken = useStore(voice.spoken);
   const isOn = useStore(recogniser.run, (run) => run.events !== undefined);
   const [typed, setTyped] = useState('');
@@ -50,6 +51,11 @@ export function TalkControls({ recogniser, voice }: StandIns) {
         ))}
       </Chips>
       <ScrollView style={styles.log} contentContainerStyle={styles.newestFirst}>
+        {!isOnboarded && (
+          <Text type="caption" color="gold">
+            It starts listening after onboarding.
+          </Text>
+        )}
         {spoken.map((line, index) => (
           <Text
             key={index}

@@ -1,4 +1,5 @@
 import { addSeconds } from 'date-fns/addSeconds';
+import { createStore } from 'zustand/vanilla';
 import { createQueue, quietly } from '@/lib/async';
 import { stopAll, watchAll } from '@/lib/runWhile';
 import type { Saved } from '@/lib/saved';
@@ -17,6 +18,8 @@ const isMissed = (alarm: Alarm) => lateness(alarm) >= GIVE_UP_AFTER_MS;
 
 /** Keeps the stored alarms, the system's notifications and the ringing in step. */
 export function createAlarmClock(store: Saved<Alarm[]>, scheduler: AlarmScheduler) {
+  /** Those that rang out with nobody to stop them. */
+  const missed = createStore<Alarm[]>(() => []);
   const inOrder = createQueue();
   const nextCheck = createTimer();
   let watchingSince = 0;
@@ -48,26 +51,26 @@ export function createAlarmClock(store: Saved<Alarm[]>, scheduler: AlarmSchedule
     );
   }
 
-  function check(onMissed: (alarms: Alarm[]) => void) {
+  function check() {
     const untilChange = (alarm: Alarm) =>
       (isRinging(alarm) ? GIVE_UP_AFTER_MS : 0) - lateness(alarm);
     const soonestMs = Math.min(...store.getState().map(untilChange));
     if (soonestMs === Infinity) return nextCheck.cancel();
     // At least every minute, in case the phone's clock is changed.
-    if (soonestMs > 0)
-      return nextCheck.start(Math.min(soonestMs, MINUTE_MS), () => check(onMissed));
+    if (soonestMs > 0) return nextCheck.start(Math.min(soonestMs, MINUTE_MS), check);
 
-    const missed = store.getState().filter(isMissed);
+    missed.setState((earlier) => [...earlier, ...store.getState().filter(isMissed)], true);
     store.update((alarms) =>
       alarms
         .filter((alarm) => !isMissed(alarm))
         .map((alarm) => (isDue(alarm) ? { ...alarm, state: 'ringing' } : alarm)),
     );
     quietly(syncSystem());
-    if (missed.length > 0) onMissed(missed);
   }
 
   return {
+    missed,
+
     /** Replaces any alarm with the same id. */
     set: (alarm: Omit<Alarm, 'state'>) => exchange([alarm], [{ ...alarm, state: 'scheduled' }]),
 
@@ -96,16 +99,14 @@ export function createAlarmClock(store: Saved<Alarm[]>, scheduler: AlarmSchedule
         .some((alarm) => isRinging(alarm) && Date.parse(alarm.fireAt) >= watchingSince),
 
     /** Rings for as long as the app is in the foreground. */
-    watch(onMissed: (alarms: Alarm[]) => void) {
+    watch() {
       watchingSince = Date.now();
       quietly(syncSystem());
-      return stopAll(
-        watchAll([store], () => check(onMissed)),
-        nextCheck.cancel,
-      );
+      return stopAll(watchAll([store], check), nextCheck.cancel);
     },
 
     async erase() {
+      missed.setState([], true);
       await store.erase();
       await syncSystem();
     },

@@ -1,5 +1,5 @@
 import { withDigits } from '@/lib/numbers';
-import { plainSpeech } from '@/lib/text';
+import { plainSpeech, rewritten } from '@/lib/text';
 
 const UNIT_SECONDS: Record<string, number> = { w: 604_800, d: 86_400, h: 3600, m: 60, s: 1 };
 const UNIT = '(?:week|day|hour|hr|minute|min|second|sec)s?';
@@ -31,7 +31,7 @@ function inAmounts(text: string): string {
     .replace(/\b1\/2|½/g, 'half')
     .replace(/(^| )\.(?=\d)/, ' 0.');
   const plain = withDigits(plainSpeech(spelledOut));
-  return PLAINER_WAYS.reduce((words, [said, plainer]) => words.replace(said, plainer), plain);
+  return rewritten(plain, PLAINER_WAYS);
 }
 
 /** The words around a length of time, in plain speech. */

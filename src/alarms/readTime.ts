@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { dateIn, nextOccurrence, WEEKDAYS, withoutDates } from '@/lib/dates';
 import { withDigits } from '@/lib/numbers';
 import { containing } from '@/lib/phrases';
-import { plainSpeech } from '@/lib/text';
+import { plainSpeech, rewritten } from '@/lib/text';
 
 const EARLIEST_RISING_HOUR = 4;
 const EARLIEST_ERRAND_HOUR = 7;
@@ -72,7 +72,7 @@ function clockIn(words: string) {
 /** Every coming moment that the words could mean, soonest first. None if any part is unclear. */
 export function momentsMeant(text: string, now: Date): Date[] {
   const plain = withDigits(plainSpeech(withoutDates(text)));
-  const words = PLAINER_WAYS.reduce((said, [way, plainer]) => said.replace(way, plainer), plain);
+  const words = rewritten(plain, PLAINER_WAYS);
   const clock = clockIn(words);
   if (!clock || Math.abs(clock.minutes) > 59 || UNCLEAR.test(words.replace(clock.said, '')))
     return [];

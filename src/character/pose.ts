@@ -1,6 +1,6 @@
 import type { BrowsName } from './parts/brows';
 import type { CheeksName } from './parts/cheeks';
-import type { Point } from './parts/drawing';
+import type { Vector } from './parts/drawing';
 import type { EyeName, PupilName } from './parts/eyes';
 import type { HandsName } from './parts/hands';
 import type { MouthName } from './parts/mouths';
@@ -13,7 +13,7 @@ export type Pose = {
   eyes: EyeName | readonly [EyeName, EyeName];
   pupils: PupilName;
   /** From -1 to 1, rightwards and downwards. */
-  look: Point;
+  look: Vector;
   brows: BrowsName | null;
   mouth: MouthName | null;
   cheeks: CheeksName | null;
@@ -21,7 +21,7 @@ export type Pose = {
   wears: OutfitName | null;
   prop: PropName | null;
   tilt: number;
-  shift: Point;
+  shift: Vector;
   /** Above 1 the head comes closer. */
   zoom: number;
   /** Above 1 the head is tall and thin; below 1 it is squashed. */

@@ -41,7 +41,7 @@ export async function summarise(
 }
 
 /** The notes that share words with the text: the closest first, and the newest among equals. */
-export function notesAbout(notes: readonly Note[], text: string): Note[] {
+export function notesAbout<T extends Summary>(notes: readonly T[], text: string): T[] {
   const wanted = keywordsOf(text);
   const sharedWith = (other: string) => keywordsOf(other).filter((word) => wanted.includes(word));
   return notes
@@ -52,6 +52,6 @@ export function notesAbout(notes: readonly Note[], text: string): Note[] {
     .map(({ note }) => note);
 }
 
-export function findNote(notes: readonly Note[], topic: string): Note | undefined {
+export function findNote<T extends Summary>(notes: readonly T[], topic: string): T | undefined {
   return notesAbout(notes, topic)[0];
 }

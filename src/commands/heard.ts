@@ -8,7 +8,7 @@ export interface Heard {
   /** In plain speech, for matching phrases. */
   plain: string;
   /** They began with "no", "actually" or the like. */
-  objects: boolean;
+  isObjection: boolean;
 }
 
 /** For phrases: the wish that a request may begin with. */
@@ -29,5 +29,5 @@ export function hear(spoken: string): Heard {
   const words = tidy(spoken).split(' ');
   const addressed = words.slice(wakePhraseEnd(words)).join(' ');
   const text = addressed.replace(CLOSING, '').replace(OPENING, '');
-  return { text, plain: plainSpeech(text), objects: OBJECTION.test(addressed) };
+  return { text, plain: plainSpeech(text), isObjection: OBJECTION.test(addressed) };
 }

@@ -3,7 +3,8 @@ import { runWhile, stopAll } from '@/lib/runWhile';
 import { createMotionReader } from '@/senses/motion';
 import { celebrate } from './celebrations';
 import type { Companion } from './createCompanion';
-import { tidyAfterTalk } from './forgetting';
+import { forgetWhatIsDeleted } from './forgetting';
+import { takeNotes } from './noteTaking';
 import { ringAloud } from './ringing';
 import { reactToSounds } from './soundReactions';
 
@@ -54,7 +55,8 @@ function beAwake(companion: Companion): Stop {
     reactToSounds(companion),
     ringAloud(companion),
     celebrate(companion),
-    tidyAfterTalk(companion),
+    takeNotes(companion),
+    forgetWhatIsDeleted(companion),
     loadBrainOnWaking(companion),
     stayAwakeForDownload(companion),
   );

@@ -30,7 +30,7 @@ export function createCompanion(outside: Services, goTo: (place: Place) => void)
   const responder = createResponder({ ...abilities, goTo });
 
   function respond(text: string, talk: Talk) {
-    feelings.notice('turn');
+    feelings.record('turn');
     return responder.respond(text, talk);
   }
 
@@ -51,7 +51,10 @@ export function createCompanion(outside: Services, goTo: (place: Place) => void)
     face,
     feelings,
     reactTo: createReactions(face, feelings, services.device),
-    dropThread: responder.dropThread,
+    forgetLastTurn() {
+      conversation.forgetLastReply();
+      responder.dropThread();
+    },
   };
 }
 

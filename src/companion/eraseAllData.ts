@@ -4,8 +4,7 @@ import type { Companion } from './createCompanion';
 export async function eraseAllData(companion: Companion): Promise<string[]> {
   const { conversation, history, stores, services } = companion;
   conversation.hush();
-  conversation.forgetLastReply();
-  companion.dropThread();
+  companion.forgetLastTurn();
   history.erase();
 
   const parts = {

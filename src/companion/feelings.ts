@@ -22,7 +22,7 @@ export function createFeelings({ bond, mood }: Stores, device: Device) {
 
   return {
     checkMood,
-    notice(interaction: Interaction) {
+    record(interaction: Interaction) {
       interactedAt = Date.now();
       if (interaction === 'game') playedAt = interactedAt;
       bond.update((before) => bondAfter(before, interaction, new Date()));

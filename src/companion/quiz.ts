@@ -69,7 +69,7 @@ export function createQuiz({ conversation, services, stores, feelings, goTo }: C
       ...said,
       triviaQuestions: [...said.triviaQuestions, text].slice(-QUESTIONS_REMEMBERED),
     }));
-    if (round.getState().choices.length === ROUND_LENGTH) feelings.notice('game');
+    if (round.getState().choices.length === ROUND_LENGTH) feelings.record('game');
     services.loudspeaker.play(isRight ? 'right' : 'wrong');
     services.device.buzz(isRight ? 'cheer' : 'oops');
 

@@ -21,6 +21,6 @@ export function createReactions(face: Face, feelings: Feelings, device: Device) 
     const reaction = REACTIONS[event];
     face.react(reaction.face);
     device.buzz(reaction.buzz);
-    feelings.notice(reaction.counts);
+    feelings.record(reaction.counts);
   };
 }

@@ -1,11 +1,10 @@
 import { isRinging } from '@/alarms/alarm';
-import { announcementOf, nameOf } from '@/alarms/wording';
+import { announcementOf } from '@/alarms/wording';
 import { hear } from '@/commands/heard';
 import { parseCommand } from '@/commands/parseCommand';
 import type { Cue } from '@/conversation/talk';
 import { exactly } from '@/lib/phrases';
 import { runWhile, stopAll, watchAll } from '@/lib/runWhile';
-import { listed } from '@/lib/text';
 import type { Companion } from './createCompanion';
 
 // Low enough for the recogniser to hear "stop" over it.
@@ -19,13 +18,7 @@ const HEARD_IT = exactly(
 const ANSWERS_A_RING = ['stopAlarm', 'snooze', 'extendTimer'];
 
 /** Announces each alarm that rings, plays the chime, and takes "stop" without the wake phrase. */
-export function ringAloud({
-  stores: { alarms },
-  services,
-  alarmClock,
-  conversation,
-  notice,
-}: Companion) {
+export function ringAloud({ stores: { alarms }, services, alarmClock, conversation }: Companion) {
   const ringing = () => alarms.getState().filter(isRinging);
 
   const cue: Cue = (text) => {
@@ -51,9 +44,7 @@ export function ringAloud({
   const chime = () => services.loudspeaker.play('chime', { loop: true, volume: CHIME_VOLUME }).stop;
 
   return stopAll(
-    alarmClock.watch((missed) =>
-      notice.setState(`Your ${listed(missed.map(nameOf))} went off earlier.`),
-    ),
+    alarmClock.watch(),
     runWhile([alarms], () => ringing().length > 0, announce),
     runWhile([alarms], alarmClock.needsChime, chime),
   );

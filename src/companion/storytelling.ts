@@ -31,7 +31,7 @@ export function createStorytelling(
       conversation.forgetLastReply();
       await talk.say(text, feeling, story.cast[speaker]);
     }
-    feelings.notice('attention');
+    feelings.record('attention');
     goTo('/');
   };
 

@@ -4,12 +4,14 @@ import { Appear } from './motion/Appear';
 import { Text } from './Text';
 import { colors, radius, space } from './theme/tokens';
 import { useCaption } from './useCaption';
+import { useIsOnItsSide } from './useIsOnItsSide';
 
 const LONGEST_IN_LARGE_TYPE = 70;
 const LONGEST_TRANSCRIPT = 110;
 
 /** The ear and the live transcript while it listens; what it is saying while it speaks. */
-export function Caption({ isInline }: { isInline?: boolean }) {
+export function Caption() {
+  const isInline = useIsOnItsSide();
   const { isListening, words } = useCaption();
   const isOverflowing = isListening && words.length > LONGEST_TRANSCRIPT;
   return (
@@ -26,7 +28,9 @@ export function Caption({ isInline }: { isInline?: boolean }) {
         centred
         style={styles.words}
       >
-        {isOverflowing ? `…${words.slice(-LONGEST_TRANSCRIPT)}` : words}
+        {isOverflowing
+          ? `…${words.slice(words.indexOf(' ', words.length - LONGEST_TRANSCRIPT) + 1)}`
+          : words}
       </Text>
     </View>
   );

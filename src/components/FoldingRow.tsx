@@ -28,4 +28,6 @@ export function FoldingRow({ isOpen, onToggle, children, ...row }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ unfolded: { gap: space.sm, padding: 14, paddingTop: 0 } });
+const styles = StyleSheet.create({
+  unfolded: { gap: space.sm, padding: space.row, paddingTop: 0 },
+});

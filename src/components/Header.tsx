@@ -1,16 +1,10 @@
-import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
+import { goBack } from './navigation';
 import { Text } from './Text';
 import { space } from './theme/tokens';
-
-/** A screen that a link opened has nothing behind it, so it goes to the Face. */
-export function goBack() {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
 
 export function TopBar({ children }: { children: ReactNode }) {
   return <View style={styles.bar}>{children}</View>;

@@ -9,16 +9,13 @@ interface Props {
   icon: LucideIcon | string;
   label: string;
   onPress(): void;
+  onLongPress?(): void;
   primary?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, primary }: Props) {
+export function IconButton({ icon, label, primary, ...presses }: Props) {
   return (
-    <Squeezable
-      aria-label={label}
-      onPress={onPress}
-      style={[styles.button, primary && styles.primary]}
-    >
+    <Squeezable aria-label={label} {...presses} style={[styles.button, primary && styles.primary]}>
       <Glyph icon={icon} size={22} color={primary ? 'ink' : 'text'} />
     </Squeezable>
   );

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { levelFor } from '@/character/bond';
 import { expressionsTagged } from '@/character/expressions';
 import type { ExpressionTag } from '@/character/tags';
-import type { Point } from '@/senses/touch';
+import type { Point } from '@/lib/point';
 import { AnimatedFace } from './face/AnimatedFace';
 import type { Gaze } from './face/life';
 import { useLipSync } from './motion/useLipSync';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
-import { colors, sizes, space } from './theme/tokens';
+import { colors, sizes, space, type ColorName } from './theme/tokens';
 
 export interface RowProps extends AccessibilityProps {
   icon?: LucideIcon;
@@ -14,6 +14,7 @@ export interface RowProps extends AccessibilityProps {
   title: string;
   titleLines?: number;
   detail?: string;
+  detailColor?: ColorName;
   trailing?: ReactNode;
   onPress?(): void;
 }
@@ -25,6 +26,7 @@ export function Row({
   title,
   titleLines,
   detail,
+  detailColor = 'softText',
   trailing,
   onPress,
   ...access
@@ -42,7 +44,7 @@ export function Row({
           {title}
         </Text>
         {detail && (
-          <Text type="caption" color="softText">
+          <Text type="caption" color={detailColor}>
             {detail}
           </Text>
         )}
@@ -94,7 +96,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    paddingHorizontal: 14,
+    paddingHorizontal: space.row,
     paddingVertical: 11,
   },
   pressed: { backgroundColor: colors.raised },

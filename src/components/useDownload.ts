@@ -20,13 +20,13 @@ function describe({ state, progress, problem }: DownloadStatus, size: string): s
     case 'failed':
       return problem === 'noSpace'
         ? `Not enough free space for ${size}`
-        : `Download failed · ${percent}`;
+        : `Failed at ${percent}. Check your connection.`;
   }
 }
 
 /** A model's download as the owner sees it, with the questions that come before each action. */
 export function useDownload(download: Download) {
-  const { device } = useCompanion().services;
+  const { services, notice } = useCompanion();
   const confirm = useConfirm();
   const status = useStore(download.store);
   const size = sizeOf(download.bytes);
@@ -43,7 +43,11 @@ export function useDownload(download: Download) {
         action: 'Download',
         isHarmless: true,
       };
-      const mayStart = (await device.connection()) === 'wifi' || (await confirm(question));
+      const connection = await services.device.connection();
+      if (connection === 'offline')
+        notice.setState('The phone is offline. Connect it, then try again.');
+      const mayStart =
+        connection === 'wifi' || (connection === 'cellular' && (await confirm(question)));
       if (mayStart) void download.start();
       return mayStart;
     },

@@ -11,8 +11,8 @@ export interface AskOptions {
   face?: ExpressionTag;
   /** Said after an unclear answer. Without it, an unclear answer is a change of subject. */
   retry?: string;
-  /** Set when any words could be the answer, so that one stray word does not cut it short. */
-  isOpen?: boolean;
+  /** A yes or no ends the turn sooner. Where any words would do, a stray one does not interrupt. */
+  answers?: 'yesOrNo' | 'anyWords';
 }
 
 /**

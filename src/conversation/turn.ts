@@ -17,7 +17,7 @@ interface Question {
 }
 
 /** What the conversation does for a turn. */
-interface Stage {
+interface Host {
   previousReply: Line[];
   classify: Responder['classify'];
   show(line: Line): void;
@@ -26,7 +26,7 @@ interface Stage {
 }
 
 /** One run of a script: the Talk that it is given, and the question that it is waiting on. */
-export function createTurn(cause: Cause, stage: Stage) {
+export function createTurn(cause: Cause, host: Host) {
   const control = new AbortController();
   let question: Question | undefined;
   let listensAfter = cause === 'reply';
@@ -38,7 +38,7 @@ export function createTurn(cause: Cause, stage: Stage) {
 
   async function speak(line: Line) {
     endIfInterrupted();
-    await stage.speak(line, beginsReply);
+    await host.speak(line, beginsReply);
     beginsReply = false;
     endIfInterrupted();
   }
@@ -46,7 +46,7 @@ export function createTurn(cause: Cause, stage: Stage) {
   async function put(line: Line, asked: Omit<Question, 'settle'>): Promise<string> {
     const answered = new Promise<string>((settle) => (question = { ...asked, settle }));
     await speak(line);
-    stage.listenForAnswer();
+    host.listenForAnswer();
     const answer = await answered;
     question = undefined;
     beginsReply = true;
@@ -58,15 +58,15 @@ export function createTurn(cause: Cause, stage: Stage) {
   function ask<T>(
     wording: string,
     understand: (answer: string) => T | undefined,
-    { face = 'curious', retry, isOpen }: AskOptions = {},
+    { face = 'curious', retry, answers }: AskOptions = {},
   ) {
     const isUnderstood = (text: string) => understand(text) !== undefined;
-    const isRepeat = (text: string) => stage.classify(text) === 'repeat';
+    const isRepeat = (text: string) => host.classify(text) === 'repeat';
     const isUnclear = (text: string) =>
-      retry !== undefined && yesOrNo(text) !== false && stage.classify(text) === 'other';
+      retry !== undefined && yesOrNo(text) !== false && host.classify(text) === 'other';
     const asked = {
-      isYesOrNo: understand === yesOrNo,
-      expects: (text: string) => !isOpen && isUnderstood(text),
+      isYesOrNo: answers === 'yesOrNo',
+      expects: (text: string) => answers !== 'anyWords' && isUnderstood(text),
       takes: (text: string) => isUnderstood(text) || isRepeat(text) || isUnclear(text),
     };
 
@@ -82,22 +82,22 @@ export function createTurn(cause: Cause, stage: Stage) {
 
   const talk: Talk = {
     signal: control.signal,
-    previousReply: stage.previousReply,
+    previousReply: host.previousReply,
     ask,
     say: (text, face = 'talking', voice) => speak({ text, face, voice }),
-    confirm: async (wording) => (await ask(wording, yesOrNo)) === true,
+    confirm: async (wording) => (await ask(wording, yesOrNo, { answers: 'yesOrNo' })) === true,
     async askOpenly(wording) {
       const isAnswer = (text: string) =>
-        yesOrNo(text) !== undefined || stage.classify(text) === 'other';
+        yesOrNo(text) !== undefined || host.classify(text) === 'other';
       const answer = await ask(wording, (text) => (isAnswer(text) ? text : undefined), {
-        isOpen: true,
+        answers: 'anyWords',
       });
       if (!answer || yesOrNo(answer) === undefined) return answer;
       return yesOrNo(answer) ? talk.askOpenly('Go ahead.') : undefined;
     },
     show(face) {
       endIfInterrupted();
-      stage.show({ text: '', face });
+      host.show({ text: '', face });
     },
     signOff() {
       listensAfter = false;

@@ -1,3 +1,4 @@
+import type { Point } from '@/lib/point';
 import { createDice } from './dice';
 import {
   clamp,
@@ -9,7 +10,6 @@ import {
   STEP_SECONDS,
   type Game,
   type Rules,
-  type Spot,
 } from './game';
 import { BRICK, buildWall, wallAfterHit, type Brick } from './walls';
 
@@ -29,7 +29,7 @@ const BRICK_POINTS = 10;
 const WALL_POINTS = 100;
 
 /** `dx` and `dy` are its direction, of length 1. */
-export interface Ball extends Spot {
+export interface Ball extends Point {
   dx: number;
   dy: number;
   /** How far it has flown since it last turned. */
@@ -43,7 +43,7 @@ export interface Bricks extends Game {
   wallsCleared: number;
 }
 
-function launched({ x, y }: Spot, slant: number): Ball {
+function launched({ x, y }: Point, slant: number): Ball {
   const size = clamp(Math.abs(slant), SLANT.least, SLANT.most);
   return { x, y, dx: Math.sin(slant < 0 ? -size : size), dy: -Math.cos(size), flown: 0 };
 }
@@ -93,7 +93,7 @@ function hitBrick(game: Bricks, brick: Brick): Bricks {
   return bricks.length > 0 ? scored : nextWall(scored);
 }
 
-const overlaps = (ball: Spot, brick: Brick) =>
+const overlaps = (ball: Point, brick: Brick) =>
   Math.abs(ball.y - brick.y) < BRICK.height / 2 + BALL_RADIUS &&
   Math.abs(ball.x - brick.x) < BRICK.width / 2 + BALL_RADIUS;
 

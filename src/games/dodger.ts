@@ -1,3 +1,4 @@
+import type { Point } from '@/lib/point';
 import { createDice } from './dice';
 import {
   clamp,
@@ -9,7 +10,6 @@ import {
   STEP_SECONDS,
   type Game,
   type Rules,
-  type Spot,
 } from './game';
 
 export const PLAYER_Y = 560;
@@ -38,7 +38,7 @@ const FULL_STREAK = 5;
 const AFTER_HIT_MS = 700;
 
 /** Its `y` is where it was before anything fell. */
-export interface Thing extends Spot {
+export interface Thing extends Point {
   kind: keyof typeof TOUCHES_WITHIN;
   row: number;
 }

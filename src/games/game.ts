@@ -1,3 +1,4 @@
+import type { Point } from '@/lib/point';
 import { SECOND_MS } from '@/lib/time';
 import type { GameName } from './bests';
 
@@ -13,13 +14,8 @@ export const STEP_SECONDS = STEP_MS / SECOND_MS;
 const GLIDE_MS = 70;
 const MOMENTS_KEPT = 4;
 
-export interface Spot {
-  x: number;
-  y: number;
-}
-
 /** Something to be seen, heard and felt. */
-export interface Moment extends Spot {
+export interface Moment extends Point {
   id: number;
   kind: 'bounce' | 'score' | 'feat' | 'hit';
   points: number;
@@ -67,7 +63,12 @@ export function advance<G extends Game>(rules: Rules<G>, from: G, aimX: number, 
 }
 
 /** Notes a moment, and scores its points. */
-export function mark<G extends Game>(game: G, kind: Moment['kind'], { x, y }: Spot, points = 0): G {
+export function mark<G extends Game>(
+  game: G,
+  kind: Moment['kind'],
+  { x, y }: Point,
+  points = 0,
+): G {
   const id = (game.moments.at(-1)?.id ?? 0) + 1;
   const moments = [...game.moments, { id, kind, x, y, points }].slice(-MOMENTS_KEPT);
   return { ...game, moments, score: game.score + points };

@@ -1,4 +1,5 @@
-import { FIELD, type Spot } from './game';
+import type { Point } from '@/lib/point';
+import { FIELD } from './game';
 
 const COLUMNS = 6;
 export const BRICK = { width: FIELD.width / COLUMNS, height: 32 };
@@ -15,7 +16,7 @@ const WALLS = [
 ];
 
 /** Its spot is its middle. */
-export interface Brick extends Spot {
+export interface Brick extends Point {
   row: number;
   isTough: boolean;
   isBlast: boolean;

@@ -33,6 +33,11 @@ const CONTRACTIONS: [RegExp, string][] = [
   [/\bgonna\b/g, 'going to'],
 ];
 
+/** Applies each replacement in turn. */
+export function rewritten(text: string, rules: [RegExp, string][]): string {
+  return rules.reduce((soFar, [pattern, replacement]) => soFar.replace(pattern, replacement), text);
+}
+
 /** The same text on one line, with single spaces and straight apostrophes. */
 export function tidy(text: string): string {
   return text.replace(CURLY_APOSTROPHES, "'").replace(/\s+/g, ' ').trim();
@@ -54,10 +59,7 @@ export function wordsOf(text: string): string[] {
 
 /** Speech in the one form that phrases are written in: "What's up, José?" is "what is up jose". */
 export function plainSpeech(text: string): string {
-  const spelledOut = CONTRACTIONS.reduce(
-    (speech, [short, long]) => speech.replace(short, long),
-    fold(text).replace(DOTTED_MERIDIEM, '$1m'),
-  );
+  const spelledOut = rewritten(fold(text).replace(DOTTED_MERIDIEM, '$1m'), CONTRACTIONS);
   return wordsOf(spelledOut).join(' ');
 }
 

@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { WEEKDAYS } from '@/lib/dates';
+import { rewritten } from '@/lib/text';
 
 const PARTS_OF_A_DAY: [RegExp, string][] = [
   [/\bthis (morning|afternoon|evening)\b/, 'today in the $1'],
@@ -16,14 +17,14 @@ const RELATIVE_DAY = new RegExp(`\\b(?:(on|by|until|from|for|since) )?(${DAY})\\
 export function withFixedDays(text: string, now: Date): string {
   const daysUntil = (weekday: string) =>
     (WEEKDAYS.indexOf(weekday.toLowerCase()) - now.getDay() + 7) % 7;
-  return PARTS_OF_A_DAY.reduce(
-    (words, [part, plainer]) => words.replace(part, plainer),
-    text,
-  ).replace(RELATIVE_DAY, (_, preposition = 'on', day: string, weekday?: string) => {
-    const nextWeek = /^next/i.test(day) ? 7 : 0;
-    const days = weekday
-      ? daysUntil(weekday) || nextWeek
-      : FROM_YESTERDAY.indexOf(day.toLowerCase()) - 1;
-    return `${preposition} ${format(addDays(now, days), 'd MMMM')}`;
-  });
+  return rewritten(text, PARTS_OF_A_DAY).replace(
+    RELATIVE_DAY,
+    (_, preposition = 'on', day: string, weekday?: string) => {
+      const nextWeek = /^next/i.test(day) ? 7 : 0;
+      const days = weekday
+        ? daysUntil(weekday) || nextWeek
+        : FROM_YESTERDAY.indexOf(day.toLowerCase()) - 1;
+      return `${preposition} ${format(addDays(now, days), 'd MMMM')}`;
+    },
+  );
 }

@@ -1,5 +1,5 @@
 import { captured, containing, endingWith, exactly, startingWith } from '@/lib/phrases';
-import { tidy } from '@/lib/text';
+import { tidy, rewritten } from '@/lib/text';
 import { overlongPart, type Fact } from './memory';
 import { DETERMINER, verbOf } from './terms';
 import { storedValue, withoutOn } from './values';
@@ -147,10 +147,7 @@ export function withValue(fact: Fact, said: string, now: Date): Fact {
 
 /** Splits a statement into a key and a value. One that fits no pattern is kept whole. */
 export function readFact(statement: string, now: Date): Fact {
-  const said = SHORT_FORMS.reduce(
-    (text, [short, long]) => text.replace(short, long),
-    tidy(statement),
-  );
+  const said = rewritten(tidy(statement), SHORT_FORMS);
   const fact = factIn(said);
   return withValue(fact, fact.value, now);
 }

@@ -101,6 +101,7 @@ function wordsIn(text: string): string[] {
     .filter(Boolean);
 }
 
+// Drops one "s" from even a short word, since "Jo's" and "Jos" must be the same key.
 function spellingOf(word: string): string {
   const singular = word.replace(/(?<=..)s$/, '');
   return spellings.get(singular) ?? singular;

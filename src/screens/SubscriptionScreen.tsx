@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { ExpressionTag } from '@/character/tags';
 import type { SubscriptionRecord } from '@/cloud/subscription';
+import { Actions } from '@/components/Actions';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CLOUD_FEATURES } from '@/components/cloudFeatures';
@@ -15,6 +16,7 @@ import { Screen, ScreenBody, ScreenFooter } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { space } from '@/components/theme/tokens';
 import { useCompanion } from '@/components/useCompanion';
+import { useIsOnItsSide } from '@/components/useIsOnItsSide';
 import { quietly } from '@/lib/async';
 
 const LAST_KNOWN = { none: 'not subscribed', active: 'subscribed', expired: 'expired' };
@@ -57,6 +59,7 @@ export function SubscriptionScreen() {
   const { stores, subscription, notice } = useCompanion();
   const record = useStore(stores.subscription);
   const isBusy = useStore(subscription.isBusy);
+  const isOnItsSide = useIsOnItsSide();
   const [price, setPrice] = useState<string>();
   const { face, title, detail } = standingOf(record);
 
@@ -80,7 +83,7 @@ export function SubscriptionScreen() {
       <Header title="Subscription" />
       <ScreenBody>
         <View style={styles.standing}>
-          <StillFace tag={face} level={10} width={140} />
+          {!isOnItsSide && <StillFace tag={face} level={10} width={140} />}
           <Text role="heading" type="heading" centred>
             {title}
           </Text>
@@ -107,19 +110,21 @@ export function SubscriptionScreen() {
         </Card>
       </ScreenBody>
       <ScreenFooter>
-        {record.lastKnown !== 'active' && (
+        <Actions>
+          {record.lastKnown !== 'active' && (
+            <Button
+              label={price ? `Subscribe · ${price} a month` : 'Subscribe'}
+              onPress={subscribe}
+              disabled={isBusy || !price}
+            />
+          )}
           <Button
-            label={price ? `Subscribe · ${price} a month` : 'Subscribe'}
-            onPress={subscribe}
-            disabled={isBusy || !price}
+            look="secondary"
+            label={isBusy ? 'Waiting for the store…' : 'Restore'}
+            onPress={restore}
+            disabled={isBusy}
           />
-        )}
-        <Button
-          look="secondary"
-          label={isBusy ? 'Waiting for the store…' : 'Restore'}
-          onPress={restore}
-          disabled={isBusy}
-        />
+        </Actions>
       </ScreenFooter>
     </Screen>
   );

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState } from 'react';
@@ -11,6 +10,7 @@ import { Card, CardSlice, slicesOf } from '@/components/Card';
 import { StillFace } from '@/components/face/StillFace';
 import { FoldingRow } from '@/components/FoldingRow';
 import { Header } from '@/components/Header';
+import { openSettings } from '@/components/navigation';
 import { Phrase } from '@/components/Phrase';
 import { LinkRow } from '@/components/Row';
 import { Screen } from '@/components/Screen';
@@ -64,7 +64,7 @@ function Introduction() {
           icon={Settings}
           title="Settings"
           detail="Or hold a corner of my face"
-          onPress={() => router.push('/settings')}
+          onPress={openSettings}
         />
       </Card>
     </View>

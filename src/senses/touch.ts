@@ -1,3 +1,4 @@
+import type { Point } from '@/lib/point';
 import { createTimer } from '@/lib/time';
 
 const TAP_MS = 200;
@@ -8,11 +9,6 @@ const CUDDLE_HOLD_MS = 800;
 const CORNER_PT = 72;
 
 export type Touch = 'tap' | 'stroke' | 'tickle' | 'cuddle';
-
-export interface Point {
-  x: number;
-  y: number;
-}
 
 const distance = (a: Point, b: Point) => Math.hypot(a.x - b.x, a.y - b.y);
 

@@ -1,6 +1,6 @@
-import { flipped, group, line, pair, type Drawing, type Point } from './drawing';
+import { flipped, group, line, pair, type Drawing, type Vector } from './drawing';
 
-export const BROWS_AT: Point = [0, -100];
+export const BROWS_AT: Vector = [0, -100];
 
 const brow = (path: string) => line(path, 'accent', 10);
 const arched = brow('M-112 -4Q-88 -24 -62 -10');

@@ -1,8 +1,8 @@
 import { faded, group, line, oval, pair, placed, solid } from './drawing';
-import type { Drawing, Paint, Point } from './drawing';
+import type { Drawing, Paint, Vector } from './drawing';
 import { drop, heart } from './motifs';
 
-export const CHEEKS_AT: Point = [0, 64];
+export const CHEEKS_AT: Vector = [0, 64];
 
 const glow = (paint: Paint, strength: number) =>
   faded(solid(oval(-124, 0, 26, 13) + oval(124, 0, 26, 13), paint), strength);

@@ -17,7 +17,7 @@ export type Paint =
   | 'sky'
   | 'violet';
 
-export type Point = readonly [x: number, y: number];
+export type Vector = readonly [x: number, y: number];
 export type Shape = { path: string; fill?: Paint; stroke?: Paint; width?: number };
 export type Group = { parts: Drawing[]; transform?: string; opacity?: number; clip?: string };
 export type Drawing = Shape | Group;
@@ -27,7 +27,7 @@ export const CANVAS = { left: -200, top: -230, width: 400, height: 380 };
 export const VIEW_BOX = `${CANVAS.left} ${CANVAS.top} ${CANVAS.width} ${CANVAS.height}`;
 
 /** How far the canvas reaches from the origin, sideways and upwards. */
-export const WHOLE_FACE: Point = [-CANVAS.left, -CANVAS.top];
+export const WHOLE_FACE: Vector = [-CANVAS.left, -CANVAS.top];
 
 export function line(path: string, stroke: Paint, width: number): Shape {
   return { path, stroke, width };

@@ -1,8 +1,8 @@
-import { faded, group, line, oval, placed, solid, type Drawing, type Point } from './drawing';
+import { faded, group, line, oval, placed, solid, type Drawing, type Vector } from './drawing';
 import { HEART, SPARKLE, STAR } from './motifs';
 
 /** Eyes are drawn for the left of the screen, and mirrored for the right. */
-export const LEFT_EYE_AT: Point = [-84, -18];
+export const LEFT_EYE_AT: Vector = [-84, -18];
 
 /** Pupils sit a little towards the nose, so that they meet the owner's eyes. */
 export const PUPIL_INSET = 5;

@@ -1,6 +1,6 @@
-import { group, line, oval, solid, type Drawing, type Point } from './drawing';
+import { group, line, oval, solid, type Drawing, type Vector } from './drawing';
 
-export const MOUTH_AT: Point = [0, 66];
+export const MOUTH_AT: Vector = [0, 66];
 
 const lips = (path: string, width = 10) => line(path, 'accent', width);
 

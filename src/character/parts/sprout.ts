@@ -1,7 +1,7 @@
-import { group, line, oval, pair, placed, solid, type Drawing, type Point } from './drawing';
+import { group, line, oval, pair, placed, solid, type Drawing, type Vector } from './drawing';
 import { LEAF, leaf } from './motifs';
 
-export const SPROUT_AT: Point = [0, -118];
+export const SPROUT_AT: Vector = [0, -118];
 
 const veinedLeaf = group(leaf, line('M0 -12V-36', 'accent', 4));
 const petal = solid(oval(0, -13, 10.5), 'blush');

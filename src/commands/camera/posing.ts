@@ -9,12 +9,13 @@ export async function takeStill(
   opening: string,
   talk: Talk,
   { services, booth, goTo }: CommandContext,
-) {
+): Promise<string | undefined> {
   if (!(await services.permissions.request('camera'))) {
-    return talk.say(
+    await talk.say(
       "I'm not allowed to use the camera. You can change that in the phone's settings.",
       'sorry',
     );
+    return undefined;
   }
 
   async function countDown() {
@@ -28,6 +29,9 @@ export async function takeStill(
   talk.show('posing');
   goTo('/');
   const uri = await booth.takeStill(countDown, talk.signal).catch(() => undefined);
-  if (!uri) return talk.say("Sorry, the camera didn't work that time.", 'sorry');
-  return talk.signal.aborted ? services.photoFiles.remove(uri) : uri;
+  if (uri && !talk.signal.aborted) return uri;
+
+  if (uri) await services.photoFiles.remove(uri);
+  else await talk.say("Sorry, the camera didn't work that time.", 'sorry');
+  return undefined;
 }

@@ -27,7 +27,7 @@ export async function speakReply(
 async function converseInCloud(text: string, talk: Talk, { askCloud, history }: CommandContext) {
   if (history.staysOnDevice()) return false;
   const answer = await askCloud({ type: 'chat', text }, talk.signal);
-  if (answer === 'declined') history.keepOnDevice();
+  if (answer === 'declined' || answer === 'offline') history.keepOnDevice();
   if (talk.signal.aborted) return true;
   if (answer === 'offline')
     await talk.say("I can't reach the cloud, so I'll use my own brain.", 'determined');

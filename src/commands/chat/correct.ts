@@ -17,8 +17,8 @@ export const correct: Command<{ text: string; correction: string }> = {
       examples: ["No, it's 5 May", 'I meant level 4'],
     },
   ],
-  match({ text, objects }) {
-    if (!objects && !I_MEANT.test(text)) return undefined;
+  match({ text, isObjection }) {
+    if (!isObjection && !I_MEANT.test(text)) return undefined;
     return {
       text,
       correction: text.replace(NO, '').replace(I_MEANT, '').replace(NOT_THE_OLD, '').trim(),

@@ -40,7 +40,7 @@ export const question: Command<{ text: string }> = {
       title: 'Talk about anything',
       face: 'talking',
       isMain: true,
-      examples: ["I'm planning a trip to Lisbon", 'What should I cook tonight?'],
+      examples: ["I'm planning a trip to Lisbon", 'Help me name my cactus'],
     },
     {
       group: 'Memory',

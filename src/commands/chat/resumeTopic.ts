@@ -13,6 +13,8 @@ const NAMED_TOPIC = exactly(
   'what did we say about *',
 );
 
+const recapOf = (summary: string) => `${summary} Where shall we pick up?`;
+
 export const resumeTopic: Command<{ topic?: string }> = {
   kind: 'resumeTopic',
   help: [
@@ -28,12 +30,15 @@ export const resumeTopic: Command<{ topic?: string }> = {
     return topic || LAST_TOPIC.test(plain) ? { topic } : undefined;
   },
   async run({ topic }, talk, { stores, history }) {
-    const running = { ...plainSummary(history.topics()), id: '', createdAt: '' };
-    const notes = [...stores.notes.getState(), ...(running.topicTags.length > 0 ? [running] : [])];
+    const running = plainSummary(history.topics());
+    const isRunning = topic ? findNote([running], topic) : running.topicTags.length > 0;
+    if (isRunning) return talk.say(recapOf(running.summary), 'remembering');
+
+    const notes = stores.notes.getState();
     const note = topic ? findNote(notes, topic) : notes.at(-1);
     if (!note) return talk.say("I don't have a note of that. Fill me in?", 'curious');
 
-    const reply = `${note.summary} Where shall we pick up?`;
+    const reply = recapOf(note.summary);
     await talk.say(reply, 'remembering');
     history.add({
       kind: 'recollection',

@@ -34,7 +34,7 @@ export const search: Command<{ query?: string }> = {
       (await talk.ask(
         'What shall I search for?',
         (answer) => (hasStopWord(answer) ? undefined : answer),
-        { isOpen: true },
+        { answers: 'anyWords' },
       ));
     if (!text) return;
 

@@ -90,7 +90,7 @@ export function createArcade<G extends Game>(companion: Companion, rules: Rules<
     if (moment && now.moments !== before.moments) cheerOn(companion, moment);
     if (now.lives > 0) return;
     status.setState({ phase: 'over' });
-    feelings.notice('game');
+    feelings.record('game');
     scene?.perform(tellResult(companion, now.score, status.getState().toBeat));
   }
 

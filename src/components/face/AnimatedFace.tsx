@@ -2,18 +2,18 @@ import { memo, useMemo } from 'react';
 import { useReducedMotion, type SharedValue } from 'react-native-reanimated';
 
 import type { Expression } from '@/character/expressions';
-import { CANVAS, WHOLE_FACE, type Point } from '@/character/parts/drawing';
+import { CANVAS, WHOLE_FACE, type Vector } from '@/character/parts/drawing';
 
 import { FloatingProp } from './Extras';
 import { FaceBox } from './FaceBox';
 import { Head } from './Head';
 import { Layer } from './Layer';
 import type { Gaze } from './life';
-import { Stage } from './stage';
+import { FaceContext } from './faceContext';
 import { useFrame } from './useFrame';
 
 /** The drawing's origin, from the middle of the canvas. */
-const ORIGIN: Point = [0, -CANVAS.top - CANVAS.height / 2];
+const ORIGIN: Vector = [0, -CANVAS.top - CANVAS.height / 2];
 
 type Props = {
   expression: Expression;
@@ -37,7 +37,7 @@ export const AnimatedFace = memo(function AnimatedFace(props: Props) {
 
   return (
     <FaceBox width={width}>
-      <Stage value={stage}>
+      <FaceContext value={stage}>
         <Layer at={ORIGIN} reach={WHOLE_FACE}>
           <Head
             pose={pose}
@@ -47,7 +47,7 @@ export const AnimatedFace = memo(function AnimatedFace(props: Props) {
           />
           <FloatingProp name={pose.prop} />
         </Layer>
-      </Stage>
+      </FaceContext>
     </FaceBox>
   );
 });

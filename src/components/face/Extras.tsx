@@ -1,12 +1,12 @@
 import { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
-import { WHOLE_FACE, type Drawing, type Point } from '@/character/parts/drawing';
+import { WHOLE_FACE, type Drawing, type Vector } from '@/character/parts/drawing';
 import { PROPS, type PropName } from '@/character/parts/props';
 
 import { useSwap } from './blend';
 import { Layer } from './Layer';
 
-type FeatureProps = { drawing?: Drawing | null; at?: Point; reach?: Point };
+type FeatureProps = { drawing?: Drawing | null; at?: Vector; reach?: Vector };
 
 /** A part of the head that fades in and out: brows, cheeks, hands or an outfit. */
 export function Feature({ drawing, at, reach = WHOLE_FACE }: FeatureProps) {

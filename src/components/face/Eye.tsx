@@ -1,7 +1,7 @@
 import { use, useMemo } from 'react';
 import { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import type { Point } from '@/character/parts/drawing';
+import type { Vector } from '@/character/parts/drawing';
 import {
   eyeball,
   eyeRim,
@@ -18,10 +18,10 @@ import {
 import { useSwap } from './blend';
 import { Layer } from './Layer';
 import type { Look } from './life';
-import { Stage } from './stage';
+import { FaceContext } from './faceContext';
 
-const EYE_REACH: Point = [72, 72];
-const PUPIL_REACH: Point = [32, 40];
+const EYE_REACH: Vector = [72, 72];
+const PUPIL_REACH: Vector = [32, 40];
 
 /** A shut eye is a thin, slightly wider line, a little below the middle of the open one. */
 const SHUT = { flatten: 0.87, widen: 0.08, drop: 14 };
@@ -36,7 +36,7 @@ type Props = {
 };
 
 export function Eye({ shape, pupils, mirror, look, blink }: Props) {
-  const { unit } = use(Stage);
+  const { unit } = use(FaceContext);
   const { shown, presence } = useSwap(useMemo(() => ({ shape, pupils }), [shape, pupils]));
   const eye = EYES[shown.shape];
   const blinks = 'outline' in eye;
@@ -68,7 +68,7 @@ type EyeballProps = Pick<Props, 'pupils' | 'mirror' | 'look'> & { eye: OpenEye }
 
 /** A view cannot be clipped to a path, so the pupil moves in a slanted band under the rim. */
 function Eyeball({ eye, pupils, mirror, look: { x: lookX, y: lookY } }: EyeballProps) {
-  const { unit } = use(Stage);
+  const { unit } = use(FaceContext);
   const { top, bottom, slant } = eye.lids;
   const middle = (top + bottom) / 2;
 

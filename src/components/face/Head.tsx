@@ -3,7 +3,7 @@ import { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { BROWS, BROWS_AT } from '@/character/parts/brows';
 import { CHEEKS, CHEEKS_AT } from '@/character/parts/cheeks';
-import { WHOLE_FACE, type Point } from '@/character/parts/drawing';
+import { WHOLE_FACE, type Vector } from '@/character/parts/drawing';
 import { EYES } from '@/character/parts/eyes';
 import { HANDS } from '@/character/parts/hands';
 import { OUTFITS } from '@/character/parts/outfits';
@@ -16,10 +16,10 @@ import { Layer } from './Layer';
 import { useBlink, useLook, type Gaze, type Look } from './life';
 import { Mouth } from './Mouth';
 import { Sprout } from './Sprout';
-import { Stage } from './stage';
+import { FaceContext } from './faceContext';
 
-const BROWS_REACH: Point = [130, 52];
-const CHEEKS_REACH: Point = [190, 100];
+const BROWS_REACH: Vector = [130, 52];
+const CHEEKS_REACH: Vector = [190, 100];
 const BLINK_SQUASH = 0.025;
 const SPEECH_STRETCH = 0.015;
 
@@ -57,7 +57,7 @@ function usePosture(
   blink: SharedValue<number>,
   mouth: Props['mouth'],
 ) {
-  const { unit } = use(Stage);
+  const { unit } = use(FaceContext);
   const x = useSprung(pose.shift[0]);
   const y = useSprung(pose.shift[1]);
   const tilt = useSprung(pose.tilt);

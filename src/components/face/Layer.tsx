@@ -1,16 +1,16 @@
 import { use, type ComponentProps, type ReactNode } from 'react';
 import Animated from 'react-native-reanimated';
 
-import type { Drawing, Point } from '@/character/parts/drawing';
+import type { Drawing, Vector } from '@/character/parts/drawing';
 
 import { Picture } from './Picture';
-import { Stage } from './stage';
+import { FaceContext } from './faceContext';
 
 type Props = Pick<ComponentProps<typeof Animated.View>, 'style'> & {
   /** From the middle of its parent. */
-  at?: Point;
+  at?: Vector;
   /** Half its width and height. A phone cuts off whatever is drawn beyond. */
-  reach: Point;
+  reach: Vector;
   drawing?: Drawing | null;
   children?: ReactNode;
 };
@@ -23,7 +23,7 @@ export function Layer({
   style,
   children,
 }: Props) {
-  const { unit } = use(Stage);
+  const { unit } = use(FaceContext);
   const place = {
     position: 'absolute',
     left: '50%',

@@ -8,14 +8,14 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import type { Point } from '@/character/parts/drawing';
+import type { Vector } from '@/character/parts/drawing';
 import { MOUTH_AT, MOUTHS, talkingMouth, type MouthName } from '@/character/parts/mouths';
 import { durations } from '@/components/theme/tokens';
 
 import { useSwap } from './blend';
 import { Layer } from './Layer';
 
-const MOUTH_REACH: Point = [54, 64];
+const MOUTH_REACH: Vector = [54, 64];
 
 type Props = { shape: MouthName | null; opening: SharedValue<number> | null };
 

@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
 import { useAnimatedStyle } from 'react-native-reanimated';
 
-import type { Point } from '@/character/parts/drawing';
+import type { Vector } from '@/character/parts/drawing';
 import { SPROUT_AT, sproutAt } from '@/character/parts/sprout';
 
 import { SPRINGS, useSprung, useSwap } from './blend';
 import { Layer } from './Layer';
 
-const STEM_REACH: Point = [36, 66];
-const TIP_REACH: Point = [28, 52];
+const STEM_REACH: Vector = [36, 66];
+const TIP_REACH: Vector = [28, 52];
 
 type Props = { level: number; lean: number; droop: number };
 
@@ -24,7 +24,7 @@ export function Sprout({ level, lean, droop }: Props) {
   const right = useAnimatedStyle(() => ({ transform: [{ rotate: `${leafAngle.get()}deg` }] }));
   const left = useAnimatedStyle(() => ({ transform: [{ rotate: `${-leafAngle.get()}deg` }] }));
 
-  const tip: Point = [0, -sprout.height];
+  const tip: Vector = [0, -sprout.height];
   return (
     <Layer at={SPROUT_AT} reach={STEM_REACH} drawing={sprout.stem} style={stem}>
       <Layer at={tip} reach={TIP_REACH} drawing={sprout.rightLeaf} style={right} />

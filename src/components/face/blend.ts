@@ -9,7 +9,7 @@ import {
 
 import { durations } from '@/components/theme/tokens';
 
-import { Stage } from './stage';
+import { FaceContext } from './faceContext';
 
 export const SPRINGS = {
   head: { duration: durations.gentle, dampingRatio: 0.65 },
@@ -20,13 +20,13 @@ export const SPRINGS = {
 
 /** Follows the target on a spring. */
 export function useSprung(target: number, spring: WithSpringConfig = SPRINGS.head) {
-  const { lively } = use(Stage);
+  const { lively } = use(FaceContext);
   return useDerivedValue(() => (lively ? withSpring(target, spring) : target));
 }
 
 /** Hides a change of part: `presence` falls to 0, `shown` changes, and it springs back to 1. */
 export function useSwap<Part>(wanted: Part) {
-  const { lively } = use(Stage);
+  const { lively } = use(FaceContext);
   const [shown, setShown] = useState(wanted);
   const presence = useSharedValue(1);
   if (!lively && shown !== wanted) setShown(wanted);

@@ -9,13 +9,13 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import type { Point } from '@/character/parts/drawing';
+import type { Vector } from '@/character/parts/drawing';
 import { durations } from '@/components/theme/tokens';
 import { between } from '@/lib/random';
 import { createTimer } from '@/lib/time';
 
 import { SPRINGS } from './blend';
-import { Stage } from './stage';
+import { FaceContext } from './faceContext';
 
 // The waits are timers, because a delayed animation would keep the screen drawing frames.
 const BLINK_EVERY_MS = [3000, 10_000] as const;
@@ -29,7 +29,7 @@ export type Look = { x: DerivedValue<number>; y: DerivedValue<number> };
 
 /** Rises from 0 to 1 and back with each blink. */
 export function useBlink(eyesOpen: boolean) {
-  const { lively } = use(Stage);
+  const { lively } = use(FaceContext);
   const blink = useSharedValue(0);
 
   useEffect(() => {
@@ -48,8 +48,8 @@ export function useBlink(eyesOpen: boolean) {
 }
 
 /** Where the eyes point: at the gaze if there is one, or else darting about the pose's own look. */
-export function useLook([poseX, poseY]: Point, gaze: Gaze | null, eyesOpen: boolean): Look {
-  const { lively } = use(Stage);
+export function useLook([poseX, poseY]: Vector, gaze: Gaze | null, eyesOpen: boolean): Look {
+  const { lively } = use(FaceContext);
   const dart = useDart(lively && eyesOpen);
   const x = useDerivedValue(() => {
     const target = gaze?.get()?.x ?? poseX + dart.get().x;

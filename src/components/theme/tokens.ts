@@ -34,7 +34,7 @@ export const typeStyles = {
   display: { fontFamily: fonts.heavy, fontSize: 32, lineHeight: 40 },
 } as const;
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const space = { xs: 4, sm: 8, md: 12, row: 14, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const radius = { tile: 12, card: 16, sheet: 28, round: 999 } as const;
 

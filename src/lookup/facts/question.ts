@@ -1,5 +1,5 @@
 import { endingWith, startingWith } from '@/lib/phrases';
-import { plainSpeech } from '@/lib/text';
+import { plainSpeech, rewritten } from '@/lib/text';
 
 // Recognisers write sums with symbols, which plain speech would drop as punctuation.
 const SYMBOLS: [RegExp, string][] = [
@@ -39,7 +39,7 @@ const INDIRECT = /^(what|who|where|how (?:big|far|long|much)) (.+) (is|are|was|w
 
 /** "Do you know what 12 × 7 is, please?" becomes "what is 12 times 7". */
 export function plainQuestion(said: string): string {
-  const inWords = SYMBOLS.reduce((text, [symbol, words]) => text.replace(symbol, words), said);
+  const inWords = rewritten(said, SYMBOLS);
   return withoutPoliteness(plainSpeech(inWords)).replace(INDIRECT, '$1 $3 $2');
 }
 

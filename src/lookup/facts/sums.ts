@@ -1,5 +1,5 @@
 import { captured, endingWith, exactly, startingWith } from '@/lib/phrases';
-import { capitalise } from '@/lib/text';
+import { capitalise, rewritten } from '@/lib/text';
 
 import { ORDINALS } from './grammar';
 import { spokenNumber, withNumerals } from './numerals';
@@ -80,7 +80,7 @@ function sumIn(question: string): string {
     ORDINAL_POWER,
     (ordinal) => String(ORDINALS.indexOf(ordinal) + 1),
   );
-  return REWORDINGS.reduce((sum, [wording, known]) => sum.replace(wording, known), said);
+  return rewritten(said, REWORDINGS);
 }
 
 /** Says the sum back with its answer, so that the owner can tell if it was misheard. */

@@ -5,55 +5,55 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Caption } from '@/components/Caption';
 import { IconButton } from '@/components/IconButton';
 import { LivingFace } from '@/components/LivingFace';
+import { openSettings } from '@/components/navigation';
 import { space } from '@/components/theme/tokens';
 import { useCompanion } from '@/components/useCompanion';
+import { useIsOnItsSide } from '@/components/useIsOnItsSide';
 import { useStage } from '@/components/useStage';
-import { useSize } from '@/components/useSize';
 import { CountdownChips } from './CountdownChips';
 import { MicrophoneBanner } from './MicrophoneBanner';
 import { PhotoBooth } from './PhotoBooth';
 import { TouchSurface } from './TouchSurface';
-import { useDeskStyle } from './useDeskStyle';
+import { useDeskStyles } from './useDeskStyles';
 import { useGaze } from './useGaze';
 
 export function FaceScreen() {
-  const { face } = useCompanion();
-  const isOnStage = useStage(face.fidget);
+  const isOnStage = useStage(useCompanion().face.fidget);
+  const isOnItsSide = useIsOnItsSide();
   const gaze = useGaze(isOnStage);
-  const deskStyle = useDeskStyle(isOnStage);
-  const { width, height, onLayout } = useSize();
-  const isOnItsSide = width > height;
+  const { drift, dimming } = useDeskStyles(isOnStage);
 
   return (
-    <View onLayout={onLayout} style={styles.screen}>
-      <Animated.View style={[styles.layer, deskStyle]}>
-        <SafeAreaView style={styles.layer}>
-          <TouchSurface width={width} height={height} gaze={gaze} />
-          <View style={styles.top}>
-            <CountdownChips isTicking={isOnStage} />
-            <IconButton
-              icon="?"
-              label="Things to say"
-              onPress={() => router.push('/things-to-say')}
-            />
+    <SafeAreaView style={styles.screen}>
+      <Animated.View testID="drift" style={[styles.fill, drift]}>
+        <TouchSurface gaze={gaze} />
+        <View style={[styles.top, isOnItsSide && styles.topOverFace]}>
+          <CountdownChips isTicking={isOnStage} />
+          <IconButton
+            icon="?"
+            label="Things to say"
+            onPress={() => router.push('/things-to-say')}
+            onLongPress={openSettings}
+          />
+        </View>
+        <View style={styles.middle}>
+          <Animated.View testID="dimming" style={[styles.fill, dimming]}>
+            <LivingFace isActive={isOnStage} gaze={gaze} style={styles.fill} />
+          </Animated.View>
+          <PhotoBooth />
+          <View style={isOnItsSide ? styles.captionOnItsSide : styles.caption}>
+            <Caption />
           </View>
-          <View style={[styles.stage, isOnItsSide && styles.stageOnItsSide]}>
-            <LivingFace isActive={isOnStage} gaze={gaze} style={styles.face} />
-            <PhotoBooth />
-            <View style={isOnItsSide ? styles.captionOnItsSide : styles.caption}>
-              <Caption isInline={isOnItsSide} />
-            </View>
-          </View>
-          <MicrophoneBanner />
-        </SafeAreaView>
+        </View>
+        <MicrophoneBanner />
       </Animated.View>
-    </View>
+    </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden', userSelect: 'none' },
-  layer: { flex: 1 },
+  fill: { flex: 1 },
   top: {
     zIndex: 1,
     flexDirection: 'row',
@@ -63,9 +63,8 @@ const styles = StyleSheet.create({
     paddingTop: space.md,
     pointerEvents: 'box-none',
   },
-  stage: { flex: 1, paddingHorizontal: space.lg, pointerEvents: 'none' },
-  stageOnItsSide: { marginTop: -48 },
-  face: { flex: 1 },
+  topOverFace: { position: 'absolute', width: '100%' },
+  middle: { flex: 1, paddingHorizontal: space.lg, pointerEvents: 'none' },
   caption: { minHeight: '28%', paddingHorizontal: space.sm, paddingBottom: space.lg },
   captionOnItsSide: { minHeight: 76, justifyContent: 'center', paddingBottom: space.md },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Card } from '@/components/Card';
 import { Appear } from '@/components/motion/Appear';
+import { openSettings } from '@/components/navigation';
 import { LinkRow, type RowProps } from '@/components/Row';
 import { sizes, space } from '@/components/theme/tokens';
 import { useCompanion } from '@/components/useCompanion';
@@ -22,7 +23,7 @@ export function MicrophoneBanner() {
     off: {
       title: 'Listening is off',
       detail: 'Switch it on in Settings to talk to me.',
-      onPress: () => router.push('/settings'),
+      onPress: openSettings,
     },
     denied: {
       title: 'I can’t hear you yet',

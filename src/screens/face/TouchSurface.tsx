@@ -1,14 +1,12 @@
-import { router } from 'expo-router';
 import { useEffect, useMemo } from 'react';
-import {
-  StyleSheet,
-  View,
-  type AccessibilityActionEvent,
-  type GestureResponderEvent,
-} from 'react-native';
+import { View, type AccessibilityActionEvent, type GestureResponderEvent } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Gaze } from '@/components/face/life';
+import { openSettings } from '@/components/navigation';
 import { useCompanion } from '@/components/useCompanion';
-import { createTouchReader, isInCorner, type Point, type Touch } from '@/senses/touch';
+import { useSize } from '@/components/useSize';
+import type { Point } from '@/lib/point';
+import { createTouchReader, isInCorner, type Touch } from '@/senses/touch';
 
 const ACTIONS: { name: string; label: string; touch?: Touch }[] = [
   { name: 'activate', label: 'Tap', touch: 'tap' },
@@ -18,17 +16,9 @@ const ACTIONS: { name: string; label: string; touch?: Touch }[] = [
   { name: 'settings', label: 'Open Settings' },
 ];
 
-const openSettings = () => router.push('/settings');
-
-export function TouchSurface({
-  width,
-  height,
-  gaze,
-}: {
-  width: number;
-  height: number;
-  gaze: Gaze;
-}) {
+export function TouchSurface({ gaze }: { gaze: Gaze }) {
+  const { width, height, onLayout } = useSize();
+  const { top, right, bottom, left } = useSafeAreaInsets();
   const { reactTo } = useCompanion();
   const reader = useMemo(
     () =>
@@ -67,7 +57,9 @@ export function TouchSurface({
       onResponderMove={(event) => reader.move(lookAt(event))}
       onResponderRelease={() => lookAway(reader.lift)}
       onResponderTerminate={() => lookAway(reader.cancel)}
-      style={StyleSheet.absoluteFill}
+      onLayout={onLayout}
+      // Out to the very corners of the glass.
+      style={{ position: 'absolute', top: -top, right: -right, bottom: -bottom, left: -left }}
     />
   );
 }

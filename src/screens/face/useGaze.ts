@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { useCompanion } from '@/components/useCompanion';
+import type { Point } from '@/lib/point';
 import { runWhile, stopAll } from '@/lib/runWhile';
-import type { Point } from '@/senses/touch';
 
 /** Where the eyes look. With gaze tracking on that is at the owner, unless a photo needs the camera. */
 export function useGaze(isOnStage: boolean) {

@@ -8,8 +8,9 @@ import { Appear } from '@/components/motion/Appear';
 import { colors, radius, sizes } from '@/components/theme/tokens';
 import { useCompanion } from '@/components/useCompanion';
 import { BALL_RADIUS, bricks, PADDLE, type Ball, type Bricks } from '@/games/bricks';
-import { clamp, MIDDLE, type Spot } from '@/games/game';
+import { clamp, MIDDLE } from '@/games/game';
 import { BRICK, type Brick } from '@/games/walls';
+import type { Point } from '@/lib/point';
 import { boxAround } from './boxAround';
 import { GameFrame } from './GameFrame';
 import { Player } from './Player';
@@ -31,7 +32,7 @@ const BALL_DOTS = [
   { behind: 50, scale: 0.3, opacity: 0.12 },
 ];
 
-function lookAtBall({ ball, playerX }: Bricks): Spot | null {
+function lookAtBall({ ball, playerX }: Bricks): Point | null {
   return { x: clamp((ball.x - playerX) / MIDDLE, -1, 1), y: ball.y / FACE_Y - 1 };
 }
 

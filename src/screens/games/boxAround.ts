@@ -1,7 +1,7 @@
-import type { Spot } from '@/games/game';
+import type { Point } from '@/lib/point';
 
 /** The style of a box that is centred on a spot, with its contents centred too. */
-export function boxAround({ x, y }: Spot, width: number, height = width) {
+export function boxAround({ x, y }: Point, width: number, height = width) {
   return {
     position: 'absolute',
     left: x - width / 2,

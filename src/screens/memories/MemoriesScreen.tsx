@@ -107,13 +107,8 @@ function MemoryRow({ memory, days }: { memory: Memory; days: number | undefined 
       overline={capitalise(memory.key)}
       title={isQuoted(memory.key) ? memory.value : capitalise(memory.value)}
       titleLines={2}
-      trailing={
-        days !== undefined && (
-          <Text type="caption" color="gold">
-            {whenIs(days)}
-          </Text>
-        )
-      }
+      detail={days === undefined ? undefined : whenIs(days)}
+      detailColor="gold"
       onPress={() => router.push(`/memories/${memory.id}`)}
     />
   );

@@ -5,6 +5,7 @@ import { LivingFace } from '@/components/LivingFace';
 import { ScreenBody } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { space } from '@/components/theme/tokens';
+import { useIsOnItsSide } from '@/components/useIsOnItsSide';
 
 export interface StepProps {
   onNext(): void;
@@ -18,12 +19,15 @@ interface Props {
 }
 
 export function Step({ face, title, message, children }: Props) {
+  const isOnItsSide = useIsOnItsSide();
   return (
     <ScreenBody>
-      <View style={styles.step}>
-        <LivingFace isActive wearing={face} style={styles.face} />
-        <StepWords title={title} message={message} />
-        {children}
+      <View style={[styles.step, isOnItsSide && styles.row]}>
+        <LivingFace isActive wearing={face} style={isOnItsSide ? styles.faceBeside : styles.face} />
+        <View style={[styles.content, isOnItsSide && styles.contentBeside]}>
+          <StepWords title={title} message={message} />
+          {children}
+        </View>
       </View>
     </ScreenBody>
   );
@@ -43,7 +47,11 @@ export function StepWords({ title, message }: Pick<Props, 'title' | 'message'>) 
 }
 
 const styles = StyleSheet.create({
-  step: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md },
+  step: { flexGrow: 1, justifyContent: 'center', gap: space.md },
+  row: { flexDirection: 'row' },
+  faceBeside: { width: 160 },
+  content: { alignItems: 'center', justifyContent: 'center', gap: space.md },
+  contentBeside: { flex: 1 },
   face: { flexGrow: 1, minHeight: 120, maxHeight: 280, alignSelf: 'stretch' },
   words: { gap: space.md },
 });

@@ -4,9 +4,11 @@ import MessageCircleQuestion from 'lucide-react-native/icons/message-circle-ques
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { StyleSheet, View } from 'react-native';
+import { Actions } from '@/components/Actions';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CityPicker } from '@/components/CityPicker';
+import { LivingFace } from '@/components/LivingFace';
 import { Phrase } from '@/components/Phrase';
 import { Row } from '@/components/Row';
 import { ScreenBody, ScreenFooter } from '@/components/Screen';
@@ -22,14 +24,16 @@ function Welcome({ onNext }: StepProps) {
         <Phrase large>{WAKE_PHRASE}</Phrase>
       </Step>
       <ScreenFooter>
-        <Card>
-          <Row
-            icon={ShieldCheck}
-            title="Your voice stays here"
-            detail="Audio is never recorded, stored or sent."
-          />
-        </Card>
-        <Button label="Continue" onPress={onNext} />
+        <Actions>
+          <Card>
+            <Row
+              icon={ShieldCheck}
+              title="Your voice stays here"
+              detail="Audio is never recorded, stored or sent."
+            />
+          </Card>
+          <Button label="Continue" onPress={onNext} />
+        </Actions>
       </ScreenFooter>
     </>
   );
@@ -61,12 +65,14 @@ function Sounds({ onNext }: StepProps) {
         message="With one small download I can tell a doorbell from a sneeze, and say “Bless you!” It all happens on this phone."
       />
       <ScreenFooter>
-        <Button
-          icon={Download}
-          label={`Download · ${size}`}
-          onPress={async () => (await start()) && onNext()}
-        />
-        <Button look="plain" label="Not now" onPress={onNext} />
+        <Actions>
+          <Button
+            icon={Download}
+            label={`Download · ${size}`}
+            onPress={async () => (await start()) && onNext()}
+          />
+          <Button look="plain" label="Not now" onPress={onNext} />
+        </Actions>
       </ScreenFooter>
     </>
   );
@@ -78,6 +84,7 @@ function Home({ onNext }: StepProps) {
       <ScreenBody>
         <StepWords title="Where’s our desk?" message="I only use your city for the weather." />
         <CityPicker onPicked={onNext} />
+        <LivingFace isActive wearing="weather:clear" style={styles.spareRoom} />
       </ScreenBody>
       <ScreenFooter>
         <Button look="secondary" label="Skip" onPress={onNext} />
@@ -115,4 +122,7 @@ function WayAround({ onNext }: StepProps) {
 
 export const STEPS = [Welcome, Hearing, Sounds, Home, WayAround];
 
-const styles = StyleSheet.create({ tips: { alignSelf: 'stretch' } });
+const styles = StyleSheet.create({
+  spareRoom: { flex: 1, maxHeight: 280 },
+  tips: { alignSelf: 'stretch' },
+});

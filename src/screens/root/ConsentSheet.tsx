@@ -4,13 +4,15 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import type { ConsentQuestion } from '@/cloud/consent';
+import { Actions } from '@/components/Actions';
 import { Button } from '@/components/Button';
 import { CLOUD_FEATURES } from '@/components/cloudFeatures';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
-import { colors, radius, space } from '@/components/theme/tokens';
+import { colors, radius, sizes, space } from '@/components/theme/tokens';
 import { useBackButton } from '@/components/useBackButton';
 import { useCompanion } from '@/components/useCompanion';
+import { useIsOnItsSide } from '@/components/useIsOnItsSide';
 
 export function ConsentSheet() {
   const question = useStore(useCompanion().consent.question);
@@ -19,7 +21,8 @@ export function ConsentSheet() {
 
 function Sheet({ request, answer }: ConsentQuestion) {
   const { icon, question, plural } = CLOUD_FEATURES[request.type];
-  const { top, bottom, left, right } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const stillHeight = useIsOnItsSide() ? 110 : 160;
   const cancel = () => answer('cancel');
   useBackButton(cancel);
 
@@ -40,9 +43,7 @@ function Sheet({ request, answer }: ConsentQuestion) {
         handleIndicatorStyle={styles.handle}
       >
         <BottomSheetScrollView>
-          <View
-            style={[styles.content, { marginBottom: bottom, marginLeft: left, marginRight: right }]}
-          >
+          <View style={[styles.content, { marginBottom: bottom }]}>
             <View style={styles.title}>
               <IconTile icon={icon} />
               <Text role="heading" type="heading" style={styles.question}>
@@ -61,19 +62,21 @@ function Sheet({ request, answer }: ConsentQuestion) {
                   alt="The picture to send"
                   cachePolicy="none"
                   contentFit="contain"
-                  style={styles.still}
+                  style={{ height: stillHeight }}
                 />
               ) : (
                 <Text type="strong">{request.text}</Text>
               )}
             </View>
-            <Button label="Send once" onPress={() => answer('once')} />
-            <Button
-              look="secondary"
-              label={`Always allow ${plural}`}
-              onPress={() => answer('always')}
-            />
-            <Button look="plain" label="Cancel" onPress={cancel} />
+            <Actions>
+              <Button label="Send once" onPress={() => answer('once')} />
+              <Button
+                look="secondary"
+                label={`Always allow ${plural}`}
+                onPress={() => answer('always')}
+              />
+              <Button look="plain" label="Cancel" onPress={cancel} />
+            </Actions>
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
@@ -90,15 +93,21 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   handle: { width: 40, backgroundColor: colors.border },
-  content: { gap: space.md, padding: space.lg, paddingTop: space.xs },
+  content: {
+    width: '100%',
+    maxWidth: sizes.column,
+    alignSelf: 'center',
+    gap: space.md,
+    padding: space.lg,
+    paddingTop: space.xs,
+  },
   title: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   question: { flex: 1 },
   payload: {
-    padding: 14,
+    padding: space.row,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  still: { height: 160 },
 });

@@ -3,6 +3,7 @@ import Ear from 'lucide-react-native/icons/ear';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Info from 'lucide-react-native/icons/info';
 import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -14,6 +15,7 @@ import { useAnnouncement } from '@/components/useAnnouncement';
 import { useCaption } from '@/components/useCaption';
 import { useCompanion } from '@/components/useCompanion';
 
+const NOTICE_MS = 8000;
 const BELOW_HEADER = 64;
 const SHOWS_THE_FACE = /^\/($|stories|trivia|games)/;
 
@@ -23,6 +25,10 @@ export function Toasts() {
   const notice = useStore(companion.notice);
   const { isListening, words } = useCaption();
   useAnnouncement(notice);
+  useEffect(() => {
+    const passing = setTimeout(() => companion.notice.setState(undefined), NOTICE_MS);
+    return () => clearTimeout(passing);
+  }, [companion, notice]);
   const showsTalk = !SHOWS_THE_FACE.test(usePathname()) && words !== '';
 
   return (

@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    paddingHorizontal: 14,
+    paddingHorizontal: space.row,
     paddingVertical: space.md,
   },
   words: { flex: 1 },

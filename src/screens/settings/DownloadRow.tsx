@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Row } from '@/components/Row';
+import { space } from '@/components/theme/tokens';
 import { useDownload } from '@/components/useDownload';
 import type { Download } from '@/downloads/download';
 
@@ -41,7 +42,13 @@ export function DownloadRow({
 
   return (
     <>
-      <Row icon={icon} title={title} detail={description} trailing={actions} />
+      <Row
+        icon={icon}
+        title={title}
+        detail={description}
+        detailColor={state === 'failed' ? 'danger' : 'softText'}
+        trailing={actions}
+      />
       {(isRunning || isBegun) && state !== 'ready' && (
         <View style={styles.progress}>
           <ProgressBar label={title} progress={progress} />
@@ -51,4 +58,4 @@ export function DownloadRow({
   );
 }
 
-const styles = StyleSheet.create({ progress: { padding: 14, paddingTop: 0 } });
+const styles = StyleSheet.create({ progress: { padding: space.row, paddingTop: 0 } });

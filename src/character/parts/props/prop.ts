@@ -1,7 +1,7 @@
-import { group, WHOLE_FACE, type Drawing, type Point } from '../drawing';
+import { group, WHOLE_FACE, type Drawing, type Vector } from '../drawing';
 
 /** Something in the air, which stays put as the head moves. It pops out from `at`. */
-type Prop = { at: Point; reach: Point; drawing: Drawing };
+type Prop = { at: Vector; reach: Vector; drawing: Drawing };
 
 /** Floats above the right eye, and is drawn about its own middle. */
 export function overhead(...parts: Drawing[]): Prop {

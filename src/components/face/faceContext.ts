@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
 /** What every moving part needs: points to one unit of the drawing, and whether it may move. */
-export const Stage = createContext({ unit: 1, lively: false });
+export const FaceContext = createContext({ unit: 1, lively: false });

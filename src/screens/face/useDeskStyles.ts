@@ -12,7 +12,7 @@ const DOZING_OPACITY = 0.55;
 const glide = (to: number) => withTiming(to, { duration: durations.gentle });
 
 /** Drifts a few points each minute against burn-in, and dims while the character dozes. */
-export function useDeskStyle(isOnStage: boolean) {
+export function useDeskStyles(isOnStage: boolean) {
   const { stores, conversation } = useCompanion();
   const isSleepy = useStore(stores.mood, (mood) => mood.current === 'sleepy');
   const isDozing = useStore(conversation.state, (state) => state.phase === 'waiting') && isSleepy;
@@ -31,8 +31,9 @@ export function useDeskStyle(isOnStage: boolean) {
     return () => clearInterval(drifting);
   }, [isOnStage, x, y]);
 
-  return useAnimatedStyle(() => ({
-    opacity: opacity.get(),
+  const drift = useAnimatedStyle(() => ({
     transform: [{ translateX: x.get() }, { translateY: y.get() }],
   }));
+  const dimming = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  return { drift, dimming };
 }
