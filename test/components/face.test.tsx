@@ -1,5 +1,6 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { getAnimatedStyle } from 'react-native-reanimated';
 import { openApp, pass, tap, visit } from './openApp';
 
 const surface = () => screen.getByRole('button', { name: 'Pistachio' });
@@ -38,7 +39,7 @@ test('a screen reader can tickle it', async () => {
   expect(screen.getByTestId(/touch:tickle/)).toBeOnTheScreen();
 });
 
-test('the screen is kept awake only on the Face', async () => {
+test('the Face keeps the screen awake until it is left', async () => {
   const { phone } = await openApp();
   expect(phone.device.held.wakeLocks).toBe(1);
   await visit('/settings');
@@ -67,4 +68,20 @@ test('a denied camera leaves the gaze switch off, and says why', async () => {
   expect(screen.getByText('I can’t use the camera')).toBeOnTheScreen();
   await tap('Cancel');
   expect(screen.getByRole('switch', { name: /Gaze tracking/ })).not.toBeChecked();
+});
+
+test('everything on the Face drifts after a minute', async () => {
+  await openApp();
+  const before = getAnimatedStyle(screen.getByTestId('drift')).transform;
+  await pass(61_000);
+  expect(getAnimatedStyle(screen.getByTestId('drift')).transform).not.toEqual(before);
+});
+
+test('the face dims when it is sleepy', async () => {
+  await openApp();
+  jest.setSystemTime(new Date(2027, 0, 7, 23, 0));
+  fireEvent(surface(), 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
+  await pass(100);
+  await pass(1000);
+  expect(getAnimatedStyle(screen.getByTestId('dimming')).opacity).toBeLessThan(0.6);
 });

@@ -1,4 +1,4 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { launch, openApp, pass, tap, visit } from './openApp';
 
@@ -49,6 +49,19 @@ test('acceptance 12: on a fresh install, gaze tracking and the camera are off', 
 test('an unknown address offers a way back to the Face', async () => {
   await openApp();
   await visit('/nowhere');
+  await tap('Back to Pistachio');
+  expect(screen.getByRole('button', { name: 'Pistachio' })).toBeOnTheScreen();
+});
+
+test('a screen that crashes shows the character and a way back', async () => {
+  const { phone } = await openApp();
+  const logging = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const fault = jest.spyOn(phone.engines, 'hasBuiltin').mockImplementation(() => {
+    throw new Error('Broken');
+  });
+  await visit('/settings');
+  fault.mockRestore();
+  logging.mockRestore();
   await tap('Back to Pistachio');
   expect(screen.getByRole('button', { name: 'Pistachio' })).toBeOnTheScreen();
 });

@@ -10,10 +10,11 @@ const COUNTDOWN_MS = 2500;
 /** Taps Play with the luck that makes a run down the right-hand side end on this score. */
 async function startDodgerWorth(score) {
   const random = jest.spyOn(Math, 'random');
-  Array.from({ length: 1000 }).some((_, luck) => {
+  const isFound = Array.from({ length: 1000 }).some((_, luck) => {
     random.mockReturnValue(luck / 1000);
     return advance(dodger, dodger.begin(anySeed()), FIELD.width, 60_000).score === score;
   });
+  expect(isFound).toBe(true);
   await tap('Play');
   random.mockRestore();
 }

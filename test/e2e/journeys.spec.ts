@@ -47,7 +47,10 @@ test('a story pauses when it is talked over, and goes on when told to', async ({
 test('a quiz is played to its score', async ({ owner }) => {
   await owner.skipOnboarding();
   await owner.say('Hey Pistachio, quiz me');
-  for (let question = 0; question < 5; question += 1) await owner.tap(/^A: /);
+  for (const count of [1, 2, 3, 4, 5]) {
+    await owner.tap(/^A: /);
+    await expect(owner.phone.getByLabel(`${count} of 5 answered`)).toBeVisible();
+  }
   await expect(owner.phone.getByRole('heading', { name: /\d out of 5/ })).toBeVisible();
 });
 

@@ -3,6 +3,9 @@ import { bringToLife } from '@/companion/bringToLife';
 import { createCompanion } from '@/companion/createCompanion';
 import { createStandIns } from '../../dev/standIns';
 
+vi.stubGlobal('requestAnimationFrame', (frame) => setTimeout(() => frame(Date.now()), 16));
+vi.stubGlobal('cancelAnimationFrame', (request) => clearTimeout(request));
+
 /** A Thursday afternoon. */
 export const NOW = new Date(2027, 0, 7, 14, 0);
 

@@ -56,7 +56,8 @@ test('"always allow" holds for that type alone', async () => {
   await desk.ask(SEARCH);
   await desk.tap('always');
   await desk.ask(SEARCH, 'I baked some bread');
-  expect([desk.received.length, desk.sheet().request.type]).toEqual([2, 'chat']);
+  expect(desk.received).toHaveLength(2);
+  expect(desk.sheet().request.type).toBe('chat');
 });
 
 test('a cancelled chat is answered on the device, and so is the rest of it', async () => {

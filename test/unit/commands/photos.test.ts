@@ -36,5 +36,6 @@ test('"stop" during the countdown closes the camera and takes nothing', async ()
   await desk.utter('Hey Pistachio, take a photo');
   await pass(2000);
   await desk.answer('stop');
-  expect([desk.booth.view.getState().stage, ...recordsAndFiles(desk)]).toEqual(['closed', 0, 0]);
+  expect(desk.booth.view.getState().stage).toBe('closed');
+  expect(recordsAndFiles(desk)).toEqual([0, 0]);
 });

@@ -1,7 +1,9 @@
 import * as fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
+import { createArcade } from '@/companion/arcade';
 import { createQuiz } from '@/companion/quiz';
 import { createStorytelling } from '@/companion/storytelling';
+import { dodger } from '@/games/dodger';
 import { MINUTE_MS } from '@/lib/time';
 import { stories } from '@/stories/library';
 import { openDesk, pass } from '../desk';
@@ -41,6 +43,11 @@ const EVENTS = [
   ({ phone }) => phone.soundClassifier.make('knock'),
   (desk) => setTimeout(createStorytelling(stories[0], desk).start(), 30_000),
   (desk) => setTimeout(createQuiz(desk).start(), 30_000),
+  (desk) => {
+    const arcade = createArcade(desk, dodger);
+    setTimeout(arcade.start(), 15_000);
+    return arcade.play();
+  },
 ];
 
 const PAUSES_MS = [0, 300, 900, 2500, 9000];
@@ -70,11 +77,10 @@ async function liveADay(seed, afterEachEvent = () => {}) {
 
 test('a busy day ends at rest, with the camera and every sound off', async () => {
   const desk = await liveADay(1);
-  expect([
-    desk.state().phase,
-    desk.booth.view.getState().stage,
-    desk.phone.loudspeaker.playing(),
-  ]).toEqual(['waiting', 'closed', []]);
+  expect(desk.state().phase).toBe('waiting');
+  expect(desk.booth.view.getState().stage).toBe('closed');
+  expect(desk.phone.faceTracker.isWatching()).toBe(false);
+  expect(desk.phone.loudspeaker.playing()).toEqual([]);
 });
 
 test('a busy day loses no memory and no alarm', async () => {
@@ -93,11 +99,12 @@ test('all day, the microphone is off whenever it should be', async () => {
   expect([...whileUnwanted]).toEqual([false]);
 });
 
-test('a busy day leaks no timer', async () => {
+test('a busy day leaks no timer or listener', async () => {
   const desk = await liveADay(4);
   desk.close();
   await pass(0);
   expect(vi.getTimerCount()).toBe(0);
+  expect(desk.phone.device.held).toEqual({ wakeLocks: 0, sensors: 0 });
 });
 
 test('a timer that rings during a story pauses it, and "go on" resumes it', async () => {

@@ -51,9 +51,7 @@ test('in the background it holds no microphone, sensor or model', async () => {
   const { ask, phone } = await openDesk();
   await ask('I baked some bread');
   phone.device.controls.setState({ inForeground: false });
-  expect([phone.recogniser.isOn(), phone.device.held.sensors, phone.engines.loaded()]).toEqual([
-    false,
-    0,
-    [],
-  ]);
+  expect(phone.recogniser.isOn()).toBe(false);
+  expect(phone.device.held.sensors).toBe(0);
+  expect(phone.engines.loaded()).toEqual([]);
 });

@@ -1,13 +1,10 @@
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { createArcade } from '@/companion/arcade';
 import { bricks } from '@/games/bricks';
 import { openDesk, pass } from '../desk';
 
 const COUNTDOWN_MS = 2500;
 const AHEAD = { x: 0, y: 0, yaw: 0 };
-
-vi.stubGlobal('requestAnimationFrame', (frame) => setTimeout(() => frame(Date.now()), 16));
-vi.stubGlobal('cancelAnimationFrame', (request) => clearTimeout(request));
 
 async function openArcade() {
   const desk = await openDesk();

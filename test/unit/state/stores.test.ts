@@ -7,6 +7,7 @@ import { readFact } from '@/memories/readFact';
 import { writtenFact } from '@/memories/writtenFact';
 import { createStores } from '@/state/stores';
 import { createStorageStandIn } from '../../../dev/standIns/storage';
+import version1 from './version1.json';
 
 async function openStores(storage = createStorageStandIn()) {
   const troubles = [];
@@ -97,4 +98,14 @@ test('after any run of remember, edit, forget and restart, each key holds its la
     seed: 4,
     numRuns: 60,
   });
+});
+
+test('everything stored in format 1 opens whole', async () => {
+  const storage = createStorageStandIn();
+  for (const [key, record] of Object.entries(version1))
+    storage.entries.set(key, JSON.stringify(record));
+  const stores = Object.values(createStores(storage, () => {}));
+  await Promise.all(stores.map((store) => store.load()));
+  const opened = stores.flatMap((store) => store.getState());
+  expect(new Set(opened)).toEqual(new Set(Object.values(version1).flatMap(({ data }) => data)));
 });
