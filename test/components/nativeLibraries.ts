@@ -34,6 +34,7 @@ jest.doMock('expo-speech-recognition', () => ({
 }));
 
 for (const unusedAtLaunch of [
+  'expo-sensors',
   'llama.rn',
   'react-native-audio-api',
   'react-native-fast-tflite',
