@@ -80,8 +80,9 @@ const trait: Reader = (said) => {
 };
 
 const called: Reader = (said) => {
-  const [subject, name] = captured(CALLED, said);
-  return name ? named(`${subject}'s name`, name) : undefined;
+  const [subject = '', name] = captured(CALLED, said);
+  const key = subject.endsWith('s') ? `${subject}' name` : `${subject}'s name`;
+  return name ? ending(said, name, key, 'named') : undefined;
 };
 
 const being: Reader = (said) => {

@@ -36,6 +36,8 @@ export interface Question {
   category: string | undefined;
   /** "Who likes lilies" gives the value, and asks for the key. */
   isBackwards: boolean;
+  /** "What does Dave owe me" is not answered by what the owner does. */
+  isDoneToOwner: boolean;
   /** It says "my" or "the", where "what is work" asks about work in general. */
   isParticular: boolean;
 }
@@ -63,6 +65,7 @@ export function readQuestion(text: string): Question | undefined {
     terms: termsOf(wants === 'place' ? subject.replace(PUTTING, '') : subject),
     category: termsOf(NOUN_AFTER_WHAT.exec(question)?.[1] ?? '')[0],
     isBackwards: BACKWARDS.test(question) && !WHO_AS_OBJECT.test(question),
+    isDoneToOwner: question.endsWith(' me'),
     isParticular: PARTICULAR.test(question),
   };
 }

@@ -8,6 +8,8 @@ import { PLACE_WORDS } from './vocabulary';
 
 // "What's my locker" is enough for the locker number.
 const OPTIONAL_TERMS = ['number', 'phone', 'name', 'code'];
+// "On the desk this week" is a place, though it names a time too.
+const BY_A_THING = /^\w+ (the|my) (?!\d|morning|afternoon|evening|weekend)/;
 const MENTIONS_PLACE = containing(
   `(${PLACE_WORDS}|to|from)`,
   '(room|floor|level|street|road|lane|avenue|drawer|shelf|cupboard|box|bag|desk|kitchen|garage|shed|attic)',
@@ -25,7 +27,10 @@ function isWantedSort({ wants }: Question, memory: Memory): boolean {
   const isTime = sort === 'day' || sort === 'clock';
   if (wants === 'time') return isTime || (sort !== 'place' && /\d/.test(memory.value));
   if (wants === 'place')
-    return (!isTime || memory.form === 'loose') && MENTIONS_PLACE.test(memory.value);
+    return (
+      (!isTime || memory.form === 'loose' || BY_A_THING.test(memory.value)) &&
+      MENTIONS_PLACE.test(memory.value)
+    );
   return wants !== 'person' || !isTime || memory.form !== 'named' || namesSomeone;
 }
 
@@ -72,6 +77,7 @@ function isAnswer(question: Question, memory: Memory): boolean {
     return question.isBackwards && (!asksWhoThatIs || profile.isSomeoneElses);
   }
   if (profile.isSomeoneElses) return namesKey(question, profile);
+  if (question.isDoneToOwner) return false;
   if (!question.isParticular) return question.terms.length > 1 && namesKey(question, profile);
   return namesKey(question, profile) || isAboutBelonging(question, profile);
 }

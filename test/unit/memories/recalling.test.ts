@@ -25,6 +25,16 @@ test.each([
   ['Ana likes lilies', 'what do you know about Ana', 'Ana likes lilies.'],
   ['Ana likes lilies', 'what do you remember', 'Ana likes lilies.'],
   ['I lent my drill to Tom', 'who has my drill', 'You lent your drill to Tom.'],
+  [
+    "Tom's kids are called Al and Jo",
+    "what are Tom's kids called",
+    "Tom's kids are called Al and Jo.",
+  ],
+  [
+    'my passport is on the desk this week',
+    'where is my passport',
+    'Your passport is on the desk this week.',
+  ],
   ['to buy stamps', 'what do I need to do', 'You need to buy stamps.'],
 ])('told "%s" and asked "%s", it says "%s"', async (fact, question, answer) => {
   const desk = await openDesk();
@@ -115,4 +125,11 @@ test("the owner's allergy is no answer about someone called Will", async () => {
   expect(await desk.ask("remember I'm allergic to nuts", 'is Will allergic to nuts')).not.toContain(
     'nuts',
   );
+});
+
+test('what the owner owes is no answer to what they are owed', async () => {
+  const desk = await openDesk();
+  expect(
+    await desk.ask('remember I owe Dave 20 pounds', 'how much does Dave owe me'),
+  ).not.toContain('20');
 });
