@@ -1,5 +1,5 @@
 import { commands } from './commands';
-import { hear } from './heard';
+import { hear, type Heard } from './heard';
 
 /** The kind of a request, with the details that its command found in the words. */
 interface Request {
@@ -9,8 +9,7 @@ interface Request {
 const REASON = /^.+(?:[,.?!]| so) (?=\S)/;
 const REPORTED_SPEECH = /\b(if|when|said|says|told|asked)\b/i;
 
-function requestIn(text: string, now: Date): Request {
-  const heard = hear(text);
+function requestIn(heard: Heard, now: Date): Request {
   for (const command of commands) {
     const details = command.match(heard, now);
     if (details) return { ...details, kind: command.kind };
@@ -24,10 +23,13 @@ export function isLooseTalk({ kind }: Request): boolean {
 }
 
 export function parseCommand(text: string, now: Date): Request {
-  const whole = requestIn(text, now);
+  const heard = hear(text);
+  const whole = requestIn(heard, now);
+  if (!isLooseTalk(whole)) return whole;
+
   // People often give their reason first: "the pasta's in, so set a timer".
-  const [reason] = REASON.exec(hear(text).text) ?? [];
-  if (!isLooseTalk(whole) || !reason || REPORTED_SPEECH.test(reason)) return whole;
-  const afterReason = requestIn(hear(text).text.slice(reason.length), now);
+  const [reason] = REASON.exec(heard.text) ?? [];
+  if (!reason || REPORTED_SPEECH.test(reason)) return whole;
+  const afterReason = requestIn(hear(heard.text.slice(reason.length)), now);
   return isLooseTalk(afterReason) ? whole : afterReason;
 }

@@ -1,4 +1,4 @@
-import { dateIn, withWrittenDates } from '@/lib/dates';
+import { dateIn, WEEKDAYS, withWrittenDates } from '@/lib/dates';
 import { withDigits } from '@/lib/numbers';
 import { containing, endingWith, startingWith } from '@/lib/phrases';
 import { plainSpeech } from '@/lib/text';
@@ -10,7 +10,7 @@ const QUOTED_KEY = endingWith(
 );
 const PLACE = startingWith(`[parked|kept|hidden] (${PLACE_WORDS})`);
 const DAY = containing(
-  '(mondays?|tuesdays?|wednesdays?|thursdays?|fridays?|saturdays?|sundays?|weekends?|tonight)',
+  `(${WEEKDAYS.join('s?|')}s?|weekends?|tonight)`,
   '(january|february|march|april|may|june|july|august|september|october|november|december)',
   '(next|last|every|this) (day|week|month|year|spring|summer|autumn|winter)',
   '(christmas|easter|daily|weekly|monthly)',

@@ -66,8 +66,7 @@ function mannerOf(plain: string): Naming['manner'] {
 
 export function namingIn({ text, plain }: Heard): Naming | undefined {
   const said = text.replaceAll(',', '').replace(AFTERTHOUGHT, '');
-  const [requested] = captured(ASKS_TO_BE_CALLED, said);
-  const name = requested ?? captured(INTRODUCES, said)[0] ?? '';
+  const name = captured(ASKS_TO_BE_CALLED, said)[0] ?? captured(INTRODUCES, said)[0] ?? '';
   const words = name.split(' ');
   if (
     name &&
