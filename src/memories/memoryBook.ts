@@ -43,7 +43,8 @@ export function createMemoryBook(store: Saved<Memory[]>, newId: () => string) {
       return { result: 'refused', over: 'count' };
 
     const now = new Date().toISOString();
-    const memory = { id: newId(), createdAt: now, ...earlier, ...fact, updatedAt: now };
+    const { id, createdAt } = earlier ?? { id: newId(), createdAt: now };
+    const memory = { ...fact, id, createdAt, updatedAt: now };
     await exchange(replacing, [memory]);
     return earlier ? { result: 'replaced', memory, earlier } : { result: 'added', memory };
   }

@@ -81,11 +81,7 @@ async function reportReplacement(
   const news = `${sentenceFor(memory)} Before, ${before}.`;
   if (!couldBothHold(memory, earlier)) return talk.say(news, 'remembering');
   if (await talk.confirm(`${news} Shall I keep that too?`)) {
-    await reportOutcome(
-      await context.memoryBook.write(withValue(earlier, earlier.value, new Date()), []),
-      talk,
-      context,
-    );
+    await reportOutcome(await context.memoryBook.write(earlier, []), talk, context);
   }
 }
 

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { MAX_MEMORIES } from '@/memories/memory';
+import { writtenFact } from '@/memories/writtenFact';
 import { openDesk } from '../desk';
 
 test.each([
@@ -115,4 +116,11 @@ test('a memory that could not be saved is not confirmed', async () => {
   desk.phone.storage.controls.setState({ canWrite: false });
   expect(await desk.ask('remember my locker is 218')).toMatch(/^I couldn't save that/);
   expect(desk.facts()).toEqual([]);
+});
+
+test('a typed value that is kept too stays word for word', async () => {
+  const desk = await openDesk();
+  await desk.memoryBook.write(writtenFact('flight', 'gate two, seat nine'), []);
+  await desk.ask('remember my flight is on Friday', 'yes');
+  expect(desk.facts()).toContain('flight: gate two, seat nine');
 });
