@@ -1,5 +1,6 @@
 import { getLocales } from 'expo-localization';
 import * as Speech from 'expo-speech';
+import { AppState } from 'react-native';
 import { quietly } from '@/lib/async';
 import { createTimer, SECOND_MS } from '@/lib/time';
 import type { SpeechEvents, Voice, VoiceStyle } from '@/services/voice';
@@ -32,6 +33,10 @@ export function createVoice(): Voice {
   const reading = createTimer();
   let bestVoice = findBestVoice();
   let stops = 0;
+  // A voice can be uninstalled while the app is away, and Android would then use its default.
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') bestVoice = findBestVoice();
+  });
 
   async function speak(text: string, { pitch, rate }: VoiceStyle, { onWord, onEnd }: SpeechEvents) {
     const stopsBefore = stops;

@@ -2,11 +2,13 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { wait } from '@/lib/time';
 import { createVoice } from '@/phone/voice';
 
-const { Speech, locale } = vi.hoisted(() => ({
+const { AppState, Speech, locale } = vi.hoisted(() => ({
+  AppState: { addEventListener: vi.fn() },
   Speech: { getAvailableVoicesAsync: vi.fn(), speak: vi.fn(), stop: async () => {} },
   locale: { regionCode: 'US' },
 }));
 
+vi.mock('react-native', () => ({ AppState }));
 vi.mock('expo-speech', () => Speech);
 vi.mock('expo-localization', () => ({ getLocales: () => [locale] }));
 
@@ -80,4 +82,15 @@ test('it is silent while the voices cannot be listed, and speaks once they can',
   speakLine(voice);
   await vi.runAllTimersAsync();
   expect(voicesUsed()).toEqual(['en-US-local']);
+});
+
+test('a voice that was uninstalled while the app was away is not used', async () => {
+  install('en-US');
+  const voice = createVoice();
+  install('en-AU');
+  const [[, onChange]] = AppState.addEventListener.mock.calls;
+  onChange('active');
+  speakLine(voice);
+  await vi.runAllTimersAsync();
+  expect(voicesUsed()).toEqual(['en-AU-local']);
 });
